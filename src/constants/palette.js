@@ -1,0 +1,60 @@
+// Colours by role. Each status colour has a matching "…Background" that it is legible on.
+export const PALETTES = {
+  light: {
+    colorScheme: "light",
+    page: "#FCFDFE",
+    card: "#FFFFFF",
+    recessed: "#F0F4F6",
+    text: "#14202A",
+    textMuted: "#55636E",
+    textMutedBackground: "#F0F4F6",
+    textOnFill: "#FFFFFF",
+    accent: "#09709A",
+    accentBackground: "#E1F2F9",
+    success: "#1E7338",
+    successBackground: "#E3F4E7",
+    warning: "#865600",
+    warningBackground: "#FFF1CC",
+    danger: "#BC3021",
+    dangerBackground: "#FDEAE6",
+    inputBorder: "#788690",
+    divider: "#D5DCE1",
+    backdrop: "rgba(10, 18, 24, 0.45)",
+  },
+  dark: {
+    colorScheme: "dark",
+    page: "#101417",
+    card: "#1B2125",
+    recessed: "#262D32",
+    text: "#E5EAED",
+    textMuted: "#A2AEB7",
+    textMutedBackground: "#262D32",
+    textOnFill: "#0B1A21",
+    accent: "#45BCE8",
+    accentBackground: "#12333F",
+    success: "#68CF82",
+    successBackground: "#17321F",
+    warning: "#F3C04B",
+    warningBackground: "#392D0F",
+    danger: "#FF8C7C",
+    dangerBackground: "#41201B",
+    inputBorder: "#76848E",
+    divider: "#343D44",
+    backdrop: "rgba(0, 0, 0, 0.65)",
+  },
+};
+
+export const WARRANTY_STATUS_COLORS = {
+  active: "success",
+  expiring: "warning",
+  expired: "danger",
+  none: "textMuted",
+};
+
+export const TASK_STATE_COLORS = {
+  overdue: "danger",
+  due: "warning",
+  upcoming: "accent",
+  scheduled: "textMuted",
+  inactive: "textMuted",
+};

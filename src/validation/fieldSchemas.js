@@ -1,0 +1,101 @@
+import Joi from "joi";
+import { MAX_AMOUNT_MINOR } from "@/constants/limits";
+import { isCalendarDate } from "@/rules/calendar";
+
+// SQLite truncates text at NUL, and UTF-8 cannot encode an unpaired surrogate.
+const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
+const TIMESTAMP_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d+)?)?(Z|[+-]\d{2}:\d{2})?$/;
+
+// Returns a Joi error whose `code` is a key under "validation" in the locale file.
+export function createFieldError(helpers, code, params = {}) {
+  return helpers.error("field.invalid", { code, params });
+}
+
+// Returns the object that contains the value being validated.
+export function getParent(helpers) {
+  return helpers.state.ancestors[0];
+}
+
+function checkLength(text, maxLength, helpers) {
+  const isTooLong = text.length > maxLength && Array.from(text).length > maxLength;
+  return isTooLong ? createFieldError(helpers, "tooLong", { maxLength }) : text;
+}
+
+export function createRequiredTextSchema(maxLength) {
+  return Joi.string()
+    .required()
+    .custom((value, helpers) => {
+      const text = value.replace(UNSTORABLE_PATTERN, "").trim();
+      return text ? checkLength(text, maxLength, helpers) : createFieldError(helpers, "required");
+    });
+}
+
+// Trims and normalizes line endings, unless the context sets `shouldPreserveText`.
+export function createOptionalTextSchema(maxLength) {
+  return Joi.any()
+    .default("")
+    .custom((value, helpers) => {
+      if (value === null || value === "") return "";
+      if (typeof value !== "string") return createFieldError(helpers, "invalid");
+      const text = value.replace(UNSTORABLE_PATTERN, "");
+      const { shouldPreserveText } = helpers.prefs.context;
+      const storedText = shouldPreserveText ? text : text.replace(/\r\n?/g, "\n").trim();
+      return checkLength(storedText, maxLength, helpers);
+    });
+}
+
+// Creates a schema that reports `code` for values that fail `isValid`.
+function createPredicateSchema(isValid, code, params) {
+  return Joi.any().custom((value, helpers) =>
+    isValid(value) ? value : createFieldError(helpers, code, params),
+  );
+}
+
+export function createIntegerSchema(min, max, code = "outOfRange") {
+  const isInRange = (value) => Number.isInteger(value) && value >= min && value <= max;
+  return createPredicateSchema(isInRange, code, { min, max });
+}
+
+export function makeNullable(schema) {
+  return schema.optional().allow(null).default(null);
+}
+
+export const idSchema = createPredicateSchema(
+  (value) => typeof value === "string" && value !== "" && value.search(UNSTORABLE_PATTERN) === -1,
+  "invalid",
+).required();
+
+export const dateSchema = createPredicateSchema(isCalendarDate, "invalidDate").required();
+
+// Rejects dates after the context's `latestDate`. A value equal to the one in `storedEntity` passes,
+// because travelling west can move "today" back.
+export const pastDateSchema = dateSchema.custom((value, helpers) => {
+  const { latestDate, storedEntity } = helpers.prefs.context;
+  const isUnchanged = value === storedEntity?.[helpers.state.path[0]];
+  return value > latestDate && !isUnchanged ? createFieldError(helpers, "inFuture") : value;
+});
+
+export const timestampSchema = createPredicateSchema(
+  (value) =>
+    typeof value === "string" &&
+    TIMESTAMP_PATTERN.test(value) &&
+    isCalendarDate(value.slice(0, 10)) &&
+    !Number.isNaN(Date.parse(value)),
+  "invalidDate",
+).required();
+
+const amountSchema = makeNullable(createIntegerSchema(0, MAX_AMOUNT_MINOR, "invalidAmount"));
+
+// Adds `amountField` and `currency` to `objectSchema`. The currency is null exactly when the amount is.
+export function addMoneyFields(objectSchema, amountField) {
+  return objectSchema
+    .keys({
+      [amountField]: amountSchema,
+      currency: makeNullable(Joi.string().pattern(/^[A-Z]{3}$/)),
+    })
+    .custom((entity, helpers) => {
+      if (entity[amountField] === null)
+        return entity.currency ? { ...entity, currency: null } : entity;
+      return entity.currency ? entity : createFieldError(helpers, "currencyMissing");
+    });
+}
