@@ -1,0 +1,35 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+import { i18n } from "@/constants/i18n";
+import { RADIUS, SPACING } from "@/constants/sizes";
+import { usePalette } from "@/contexts/AppearanceContext";
+
+const MAX_HEIGHT_FRACTION = 0.8;
+
+// A centred dialog. Without `onDismiss`, a tap on the backdrop does not close it.
+export function DialogFrame({ isVisible, label, onDismiss, children }) {
+  const backgroundColor = usePalette().card;
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  return (
+    <Portal>
+      <Modal
+        visible={isVisible}
+        dismissable={Boolean(onDismiss)}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={i18n.t("common.dismiss")}
+        contentContainerStyle={[styles.dialog, { backgroundColor }]}
+      >
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+          <View role="dialog" aria-label={label} style={styles.content}>
+            {children}
+          </View>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { marginHorizontal: SPACING.xl, borderRadius: RADIUS.sheet },
+  content: { gap: SPACING.xl, padding: SPACING.lg },
+});

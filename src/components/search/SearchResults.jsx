@@ -1,0 +1,84 @@
+import { useCallback, useMemo } from "react";
+import { i18n } from "@/constants/i18n";
+import { useSearchPagesQuery } from "@/hooks/queries/search/useSearchQuery";
+import { resetSearch, useSearchStore } from "@/hooks/store/useSearchStore";
+import { useScreenLinks } from "@/hooks/useScreenLinks";
+import { findSecondaryMatches } from "@/rules/search";
+import { ActionButton } from "../button/ActionButton";
+import { ItemRow } from "../item/ItemRow";
+import { QueryFallback } from "../layout/QueryFallback";
+import { StatusView } from "../layout/StatusView";
+import { createCardEntries } from "../list/cardEntries";
+import { PagedList } from "../list/PagedList";
+import { AppText } from "../themed/AppText";
+
+// Describes the matches outside the name. The location is omitted because the row always shows it.
+function getMatchText(item, terms) {
+  return findSecondaryMatches(item, terms)
+    .filter(({ field }) => field !== "location")
+    .map(({ field, text }) => `${i18n.t(`fields.${field}`)}: ${text}`)
+    .join("\n");
+}
+
+function NoMatchesView() {
+  return (
+    <StatusView
+      icon="magnify"
+      title={i18n.t("search.emptyTitle")}
+      text={i18n.t("search.emptyText")}
+    >
+      <ActionButton
+        variant="secondary"
+        label={i18n.t("search.clearFilters")}
+        onPress={resetSearch}
+      />
+    </StatusView>
+  );
+}
+
+export function SearchResults() {
+  const query = useSearchPagesQuery(useSearchStore());
+  const { openItem } = useScreenLinks();
+  const pages = query.data?.pages;
+  const { search, terms, matchCount } = pages?.[0] ?? {};
+  const entries = useMemo(
+    () =>
+      pages &&
+      createCardEntries(
+        "item",
+        pages.flatMap((page) => page.rows),
+      ),
+    [pages],
+  );
+  const renderEntry = useCallback(
+    ({ item: { row, isFirst, isLast } }) => (
+      <ItemRow
+        item={row}
+        detailText={getMatchText(row, terms)}
+        isFirst={isFirst}
+        isLast={isLast}
+        onOpen={openItem}
+      />
+    ),
+    [terms, openItem],
+  );
+
+  if (!query.isSuccess) return <QueryFallback query={query} />;
+  return (
+    <PagedList
+      query={query}
+      entries={entries}
+      resetKey={search}
+      renderItem={renderEntry}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        matchCount > 0 ? (
+          <AppText role="status" variant="caption" color="textMuted">
+            {i18n.t("items.count", { count: matchCount })}
+          </AppText>
+        ) : null
+      }
+      ListEmptyComponent={NoMatchesView}
+    />
+  );
+}

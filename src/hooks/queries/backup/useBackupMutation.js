@@ -1,0 +1,26 @@
+import { i18n } from "@/constants/i18n";
+import { useMessages } from "@/contexts/MessageContext";
+import { exportArchiveBackup, exportJsonBackup } from "@/services/backupService";
+import { restoreBackup } from "@/services/restoreService";
+import { resetSearch } from "../../store/useSearchStore";
+import { useProgressMutation, useShareMutation } from "../useServiceMutation";
+
+export function useExportBackupMutation() {
+  return useShareMutation(
+    i18n.t("progress.creatingBackup"),
+    (context, { includesFiles }, jobOptions) =>
+      includesFiles
+        ? exportArchiveBackup(context, jobOptions)
+        : exportJsonBackup(context, jobOptions),
+  );
+}
+
+export function useRestoreBackupMutation() {
+  const { showMessage } = useMessages();
+  return useProgressMutation(i18n.t("progress.restoring"), restoreBackup, {
+    onSuccess() {
+      resetSearch();
+      showMessage(i18n.t("restore.confirmation"));
+    },
+  });
+}

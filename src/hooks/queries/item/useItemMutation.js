@@ -1,0 +1,26 @@
+import { i18n } from "@/constants/i18n";
+import { useMessages } from "@/contexts/MessageContext";
+import { deleteItem, saveItem, setItemArchived } from "@/services/itemService";
+import { useActionMutation, useFormMutation } from "../useServiceMutation";
+
+export function useSaveItemMutation() {
+  const { showMessage } = useMessages();
+  return useFormMutation(saveItem, {
+    // Saving a duplicate returns to the original's screen, where the new item is not visible.
+    onSuccess({ name }, { sourceItemId }) {
+      if (sourceItemId) showMessage(i18n.t("itemEdit.duplicateAdded", { name }));
+    },
+  });
+}
+
+export function useArchiveItemMutation() {
+  const { showMessage } = useMessages();
+  return useActionMutation(setItemArchived, {
+    onSuccess: (_result, { isArchived }) =>
+      showMessage(i18n.t(isArchived ? "archive.archivedMessage" : "archive.restoredMessage")),
+  });
+}
+
+export function useDeleteItemMutation(onDeleted) {
+  return useActionMutation(deleteItem, { onSuccess: () => onDeleted() });
+}

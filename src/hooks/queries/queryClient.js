@@ -1,0 +1,13 @@
+import { QueryClient } from "@tanstack/react-query";
+
+// Data is local: it never waits for a network, and it changes only through this app's writes.
+// With `gcTime` 0, a screen never opens on cached data that has since been edited or deleted.
+export function createQueryClient() {
+  const sharedOptions = { networkMode: "always", retry: false, gcTime: 0 };
+  return new QueryClient({
+    defaultOptions: {
+      queries: { ...sharedOptions, staleTime: Infinity },
+      mutations: sharedOptions,
+    },
+  });
+}
