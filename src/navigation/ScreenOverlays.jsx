@@ -1,0 +1,31 @@
+import { useIsFocused } from "@react-navigation/native";
+import { Fragment, useState } from "react";
+import { Portal } from "react-native-paper";
+import { MessageBar } from "@/components/dialog/MessageBar";
+import { ProgressDialog } from "@/components/dialog/ProgressDialog";
+import { isPresentedModally } from "./routes";
+
+const TAB_BAR_HEIGHT = 49;
+
+function FocusedOverlays({ hasTabBar }) {
+  if (!useIsFocused()) return null;
+  return (
+    <>
+      <MessageBar bottomOffset={hasTabBar ? TAB_BAR_HEIGHT : 0} />
+      <ProgressDialog />
+    </>
+  );
+}
+
+// Wraps each stack screen. A native modal covers the app's root portal host, so it gets its own,
+// and the app-wide message and progress dialog are drawn by whichever screen is focused.
+export function ScreenOverlays({ navigation, route, children }) {
+  const [isModal] = useState(() => isPresentedModally(navigation.getState(), route));
+  const Host = isModal ? Portal.Host : Fragment;
+  return (
+    <Host>
+      {children}
+      <FocusedOverlays hasTabBar={route.name === "Tabs"} />
+    </Host>
+  );
+}
