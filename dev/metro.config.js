@@ -1,0 +1,10 @@
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite runs on WebAssembly in the browser.
+config.resolver.assetExts.push("wasm");
+config.watchFolders = [path.resolve(__dirname, "..")];
+
+module.exports = config;

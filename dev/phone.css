@@ -1,0 +1,86 @@
+/* Makes react-native-web's output look and behave as it does on an iPhone. */
+
+.phone {
+  position: relative;
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  height: 100%;
+  overflow: hidden;
+  background: light-dark(#fcfdfe, #101417);
+}
+
+@media (min-width: 800px) {
+  .phone {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100vh - 32px);
+    border-radius: 24px;
+    box-shadow:
+      0 0 0 8px #05090c,
+      0 0 0 9px #55636e;
+  }
+}
+
+/* A FlashList under `display: none` measures a height of zero and then mounts every row. */
+.phone [aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+.phone input:focus,
+.phone textarea:focus {
+  outline: none;
+}
+
+/* The iOS switch: 51 by 31 points, with a white thumb. */
+.phone div:has(> input[role="switch"]) {
+  width: 51px !important;
+  height: 31px !important;
+}
+.phone div:has(> input[role="switch"]) > div:first-child {
+  height: 100%;
+  border-radius: 16px !important;
+}
+.phone div:has(> input[role="switch"]) > div:nth-child(2) {
+  top: 2px;
+  left: 2px;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+  background: #fff !important;
+}
+.phone div:has(> input[role="switch"]:checked) > div:nth-child(2) {
+  left: 22px;
+}
+
+/* Simulates Dynamic Type. Icons and the text of bars keep their size, as they do on iOS. */
+.large-text [dir="auto"]:not([aria-hidden], [dir="auto"] *, [role="tablist"] *),
+.large-text .date-time-picker {
+  zoom: 2;
+}
+
+.date-time-picker {
+  padding: 7px 8px;
+  border: 0;
+  border-radius: 8px;
+  background: light-dark(#f0f4f6, #262d32);
+  color: light-dark(#14202a, #e5eaed);
+  font: 15px Inter_400Regular;
+}
+.date-time-picker::-webkit-calendar-picker-indicator {
+  margin-left: 0;
+}
+
+.barcode-camera {
+  position: absolute;
+  top: 16px;
+  z-index: 1;
+  display: flex;
+  gap: 8px;
+}
+.pdf-view {
+  flex: 1;
+  border: 0;
+}
