@@ -21,26 +21,28 @@ function checkLength(text, maxLength, helpers) {
   return isTooLong ? createFieldError(helpers, "tooLong", { maxLength }) : text;
 }
 
+// Trims and normalizes line endings, unless the context sets `shouldPreserveText`.
+function toStoredText(value, helpers) {
+  const text = value.replace(UNSTORABLE_PATTERN, "");
+  return helpers.prefs.context.shouldPreserveText ? text : text.replace(/\r\n?/g, "\n").trim();
+}
+
 export function createRequiredTextSchema(maxLength) {
   return Joi.string()
     .required()
     .custom((value, helpers) => {
-      const text = value.replace(UNSTORABLE_PATTERN, "").trim();
+      const text = toStoredText(value, helpers).trim();
       return text ? checkLength(text, maxLength, helpers) : createFieldError(helpers, "required");
     });
 }
 
-// Trims and normalizes line endings, unless the context sets `shouldPreserveText`.
 export function createOptionalTextSchema(maxLength) {
   return Joi.any()
     .default("")
     .custom((value, helpers) => {
       if (value === null || value === "") return "";
       if (typeof value !== "string") return createFieldError(helpers, "invalid");
-      const text = value.replace(UNSTORABLE_PATTERN, "");
-      const { shouldPreserveText } = helpers.prefs.context;
-      const storedText = shouldPreserveText ? text : text.replace(/\r\n?/g, "\n").trim();
-      return checkLength(storedText, maxLength, helpers);
+      return checkLength(toStoredText(value, helpers), maxLength, helpers);
     });
 }
 

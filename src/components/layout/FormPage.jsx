@@ -11,12 +11,13 @@ import { ModalPage } from "./ModalPage";
 import { ScrollPage } from "./ScrollPage";
 
 // A modal form with Cancel and Save. `controller` comes from useFormController.
-export function FormPage({ title, controller, footer, children }) {
+export function FormPage({ title, closeLabel, controller, footer, children }) {
   const { form, errorText, submitForm, discardDialog, discardChanges } = controller;
   useAnnouncement(errorText);
   return (
     <ModalPage
       title={title}
+      closeLabel={closeLabel}
       headerAction={<BarButton isPrimary label={i18n.t("common.save")} onPress={submitForm} />}
     >
       {errorText && (

@@ -14,20 +14,22 @@ import { AlertStatusNotice } from "./AlertStatusNotice";
 // The task form's reminder switch and time. Switching on without permission opens the explainer.
 export function ReminderFields() {
   const navigation = useNavigation();
-  const { clock } = useDevice();
+  const { clock, reminders } = useDevice();
   const permission = useAlertStatus()?.permission;
   const { value: isEnabled, setValue: setIsEnabled } = useFormField("reminderEnabled");
   const trigger = getTaskTrigger(useWatch());
   const isExplainerOpenRef = useRef(false);
 
   // Leaving the explainer without answering the system prompt switches the reminder off again.
+  // The device is asked directly, because this component may not have rendered the answer yet.
   useEffect(
     () =>
-      navigation.addListener("focus", () => {
-        if (isExplainerOpenRef.current && permission === "unknown") setIsEnabled(false);
+      navigation.addListener("focus", async () => {
+        if (!isExplainerOpenRef.current) return;
         isExplainerOpenRef.current = false;
+        if ((await reminders.getPermission()) === "unknown") setIsEnabled(false);
       }),
-    [navigation, permission, setIsEnabled],
+    [navigation, reminders, setIsEnabled],
   );
 
   function handleSwitchChange(isOn) {

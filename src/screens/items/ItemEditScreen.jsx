@@ -27,6 +27,7 @@ function ItemForm({ title, item, isDuplicate }) {
   return (
     <FormPage
       title={title}
+      closeLabel={i18n.t(lastSavedItem ? "common.done" : "common.cancel")}
       controller={controller}
       footer={
         (!item || isDuplicate) && (
