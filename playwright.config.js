@@ -3,7 +3,7 @@ const { findChromium } = require("./test/browser/chromium");
 
 const BUILT_PREVIEW_URL = "http://localhost:8093";
 // Set PREVIEW_URL to test a preview that is already running, such as the one from `npm run dev`.
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 module.exports = defineConfig({
   fullyParallel: true,

@@ -29,6 +29,11 @@
   visibility: hidden;
 }
 
+/* An inactive tab is only moved behind the active one, where its controls would stay focusable. */
+.phone [style*="z-index: -1"] > [aria-hidden="true"] {
+  visibility: hidden;
+}
+
 .phone input:focus,
 .phone textarea:focus {
   outline: none;

@@ -10,9 +10,7 @@ export function createAppDriver(page) {
   const pressButton = (name) => getButton(name).first().click();
   const fillField = (label, text) => getField(label).fill(text);
 
-  // Inactive tabs stay in the layout under aria-hidden, so they are excluded explicitly.
-  const getText = (text) =>
-    phone.getByText(text).and(phone.locator(':not([aria-hidden="true"] *)'));
+  const getText = (text) => phone.getByText(text).filter({ visible: true });
 
   // Presses a control in the open dialog or sheet and waits for it to close.
   async function pressInDialog(name, role = "button") {

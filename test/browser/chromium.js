@@ -5,18 +5,16 @@ const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 // Returns the path in CHROMIUM_PATH, or else the first Chromium on PATH.
 function findChromium() {
-  const { CHROMIUM_PATH, PATH } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const candidates = configuredPath
+    ? [configuredPath]
     : EXECUTABLE_NAMES.flatMap((name) =>
-        PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
+        process.env.PATH.split(path.delimiter).map((directory) => path.join(directory, name)),
       );
   const executablePath = candidates.find((candidate) => fs.existsSync(candidate));
   if (executablePath) return executablePath;
-  throw new Error(
-    `Chromium is missing: ${CHROMIUM_PATH ? `CHROMIUM_PATH=${CHROMIUM_PATH} does not exist` : "it is not on PATH"}. ` +
-      "Install Chromium, or set CHROMIUM_PATH to its executable.",
-  );
+  const location = configuredPath ? `at CHROMIUM_PATH=${configuredPath}` : "on PATH";
+  throw new Error(`Chromium was not found ${location}. Install it, or set CHROMIUM_PATH.`);
 }
 
 module.exports = { findChromium };
