@@ -40,15 +40,15 @@
 }
 
 /* The iOS switch: 51 by 31 points, with a white thumb. */
-.phone div:has(> input[role="switch"]) {
+.phone [style*="height: 20px"]:has(> input[role="switch"]) {
   width: 51px !important;
   height: 31px !important;
 }
-.phone div:has(> input[role="switch"]) > div:first-child {
+.phone [style*="height: 20px"]:has(> input[role="switch"]) > div:first-child {
   height: 100%;
   border-radius: 16px !important;
 }
-.phone div:has(> input[role="switch"]) > div:nth-child(2) {
+.phone [style*="height: 20px"]:has(> input[role="switch"]) > div:nth-child(2) {
   top: 2px;
   left: 2px;
   width: 27px !important;
@@ -56,7 +56,7 @@
   margin: 0 !important;
   background: #fff !important;
 }
-.phone div:has(> input[role="switch"]:checked) > div:nth-child(2) {
+.phone [style*="height: 20px"]:has(> input[role="switch"]:checked) > div:nth-child(2) {
   left: 22px;
 }
 

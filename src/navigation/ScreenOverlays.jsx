@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { Fragment, useState } from "react";
+import { Fragment, useEffect, useState } from "react";
 import { Portal } from "react-native-paper";
 import { MessageBar } from "@/components/dialog/MessageBar";
 import { ProgressDialog } from "@/components/dialog/ProgressDialog";
+import { useMessages } from "@/contexts/MessageContext";
 import { isPresentedModally } from "./routes";
 
 const TAB_BAR_HEIGHT = 49;
@@ -21,6 +22,10 @@ function FocusedOverlays({ hasTabBar }) {
 // and the app-wide message and progress dialog are drawn by whichever screen is focused.
 export function ScreenOverlays({ navigation, route, children }) {
   const [isModal] = useState(() => isPresentedModally(navigation.getState(), route));
+  const { dismissMessage } = useMessages();
+  // A message about the previous screen would cover the buttons of a newly opened one.
+  useEffect(dismissMessage, [dismissMessage]);
+
   const Host = isModal ? Portal.Host : Fragment;
   return (
     <Host>

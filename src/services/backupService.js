@@ -104,8 +104,9 @@ export function exportArchiveBackup(context, jobOptions) {
     const writer = createArchiveWriter((bytes) => files.appendBytes(archivePath, bytes));
     const addFile = (entryName, path, byteSize) =>
       writer.addEntry(entryName, byteSize, async (offset, length) => {
+        const chunk = await files.readBytes(path, offset, length);
         await advanceProgress(length);
-        return files.readBytes(path, offset, length);
+        return chunk;
       });
 
     await files.createFile(archivePath);

@@ -9,7 +9,7 @@ export function getCategoryGroups(context) {
 
 // Returns the page of the grouped item list that follows `cursor` (null for the first page).
 // The first page includes `groups`, so headers and rows come from one snapshot.
-export function getItemPage(context, collapsedCategoryIds, cursor) {
+export function getItemPage(context, cursor, collapsedCategoryIds) {
   return context.runQueries(async (db) => {
     const isCursorUncategorised = cursor?.categoryId === null;
     const rows = isCursorUncategorised

@@ -3,14 +3,16 @@ import { countMatchingItems, selectMatchingItems } from "@/repositories/searchRe
 import { splitSearchTerms } from "@/rules/search";
 import { selectDateBounds } from "./settingsService";
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 24;
 
 // Returns the page of matches that follows `cursor`. The first page also holds `matchCount`,
 // and the `search` and `terms` that it answers.
-export function searchItems(context, search, cursor) {
+export function searchItems(context, cursor, search) {
   const terms = splitSearchTerms(search.query);
   return context.runQueries(async (db) => {
-    const criteria = { ...search, terms, ...(await selectDateBounds(context, db)) };
+    const hasDateFilter = search.hasDueMaintenance || search.warrantyStatuses.length > 0;
+    const dateBounds = hasDateFilter ? await selectDateBounds(context, db) : {};
+    const criteria = { ...search, terms, ...dateBounds };
     const rows = await selectMatchingItems(db, criteria, { lastRow: cursor, limit: PAGE_SIZE });
     const nextCursor = rows.length === PAGE_SIZE ? rows.at(-1) : null;
     if (cursor) return { rows, nextCursor };

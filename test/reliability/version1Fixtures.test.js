@@ -35,11 +35,10 @@ test("the version 1 database opens whole", async () => {
 });
 
 test("the version 1 database is searchable", async () => {
-  const { rows } = await searchItems(
-    await openDatabaseFixture(),
-    { ...EMPTY_SEARCH, query: "ÉTUVE sn004471" },
-    null,
-  );
+  const { rows } = await searchItems(await openDatabaseFixture(), null, {
+    ...EMPTY_SEARCH,
+    query: "ÉTUVE sn004471",
+  });
   expect(rows).toMatchObject([{ name: "Étuve 10" }]);
 });
 

@@ -21,7 +21,7 @@ async function listAllRows(collapsedCategoryIds = []) {
   const rows = [];
   let cursor = null;
   do {
-    const page = await getItemPage(context, collapsedCategoryIds, cursor);
+    const page = await getItemPage(context, cursor, collapsedCategoryIds);
     rows.push(...page.rows);
     cursor = page.nextCursor;
   } while (cursor);

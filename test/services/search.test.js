@@ -11,7 +11,7 @@ beforeEach(async () => {
 });
 
 const runSearch = (search, cursor = null) =>
-  searchItems(context, { ...EMPTY_SEARCH, ...search }, cursor);
+  searchItems(context, cursor, { ...EMPTY_SEARCH, ...search });
 const findNames = async (search) => (await runSearch(search)).rows.map(({ name }) => name);
 
 describe("text", () => {

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
+import { i18n } from "@/constants/i18n";
 import { MIN_TARGET_SIZE } from "@/constants/sizes";
 import { TEXT_VARIANTS } from "@/constants/typography";
 import { usePalette } from "@/contexts/AppearanceContext";
@@ -12,7 +13,9 @@ export function MessageBar({ bottomOffset }) {
   const { dismissMessage } = useMessages();
   if (!message) return null;
 
-  const action = message.action && {
+  // Paper dismisses the message after any action, so an error's button needs no handler.
+  const action = (message.action || message.isError) && {
+    label: i18n.t("common.ok"),
     ...message.action,
     textColor: palette.page,
     rippleColor: "transparent",

@@ -7,12 +7,15 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 // When enabled, FlashList holds the visible row in place and hides new rows above it.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
 
+// Points rendered beyond the viewport. Every row within it is redrawn when the entries change.
+const DRAW_DISTANCE = 150;
+
 const getEntryKey = (entry) => entry.key;
 const getEntryType = (entry) => entry.type;
 
-// A list of `entries` (`{ key, type, … }`) that loads further pages of `query` as it nears its end.
+// A list of `entries` (`{ key, type, … }`) that calls `onEndReached` as it nears its end.
 // It scrolls to the top when `resetKey` changes.
-export function PagedList({ query, entries, resetKey, ...listProps }) {
+export function PagedList({ entries, resetKey, ...listProps }) {
   const listRef = useRef(null);
   const bottomInset = useBottomInset();
   const contentStyle = useMemo(
@@ -25,19 +28,13 @@ export function PagedList({ query, entries, resetKey, ...listProps }) {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
 
-  // Requesting a page would cancel a refetch in progress and leave stale rows, so it waits for that.
-  async function loadNextPage() {
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <FlashList
       ref={listRef}
       data={entries}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
-      onEndReached={query.hasNextPage ? loadNextPage : undefined}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       contentContainerStyle={contentStyle}

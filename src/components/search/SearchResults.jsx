@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import { memo } from "react";
 import { i18n } from "@/constants/i18n";
 import { useSearchPagesQuery } from "@/hooks/queries/search/useSearchQuery";
 import { resetSearch, useSearchStore } from "@/hooks/store/useSearchStore";
@@ -36,49 +36,41 @@ function NoMatchesView() {
   );
 }
 
-export function SearchResults() {
-  const query = useSearchPagesQuery(useSearchStore());
+// Memoized, so that a keystroke does not redraw the list until its results arrive.
+const ResultList = memo(function ResultList({ pages, onEndReached }) {
   const { openItem } = useScreenLinks();
-  const pages = query.data?.pages;
-  const { search, terms, matchCount } = pages?.[0] ?? {};
-  const entries = useMemo(
-    () =>
-      pages &&
-      createCardEntries(
-        "item",
-        pages.flatMap((page) => page.rows),
-      ),
-    [pages],
+  const [{ search, terms, matchCount }] = pages;
+  const rows = pages.flatMap((page) => page.rows);
+  const renderEntry = ({ item: { row, isFirst, isLast } }) => (
+    <ItemRow
+      item={row}
+      detailText={getMatchText(row, terms)}
+      isFirst={isFirst}
+      isLast={isLast}
+      onOpen={openItem}
+    />
   );
-  const renderEntry = useCallback(
-    ({ item: { row, isFirst, isLast } }) => (
-      <ItemRow
-        item={row}
-        detailText={getMatchText(row, terms)}
-        isFirst={isFirst}
-        isLast={isLast}
-        onOpen={openItem}
-      />
-    ),
-    [terms, openItem],
+  const countLine = (
+    <AppText role="status" variant="caption" color="textMuted">
+      {i18n.t("items.count", { count: matchCount })}
+    </AppText>
   );
 
-  if (!query.isSuccess) return <QueryFallback query={query} />;
   return (
     <PagedList
-      query={query}
-      entries={entries}
+      entries={createCardEntries("item", rows)}
       resetKey={search}
       renderItem={renderEntry}
+      onEndReached={onEndReached}
       keyboardDismissMode="on-drag"
-      ListHeaderComponent={
-        matchCount > 0 ? (
-          <AppText role="status" variant="caption" color="textMuted">
-            {i18n.t("items.count", { count: matchCount })}
-          </AppText>
-        ) : null
-      }
+      ListHeaderComponent={matchCount > 0 ? countLine : null}
       ListEmptyComponent={NoMatchesView}
     />
   );
+});
+
+export function SearchResults() {
+  const { query, pages, loadNextPage } = useSearchPagesQuery(useSearchStore());
+  if (!query.isSuccess) return <QueryFallback query={query} />;
+  return <ResultList pages={pages} onEndReached={loadNextPage} />;
 }

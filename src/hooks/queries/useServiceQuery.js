@@ -1,5 +1,10 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useId, useState } from "react";
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useCallback, useId, useState } from "react";
 import { useServiceContext } from "@/contexts/ServicesContext";
 
 // Runs `service(context, ...args)`.
@@ -17,17 +22,27 @@ export function useSnapshotQuery(key, service, args, options) {
   return useServiceQuery([...key, useId()], service, args, options);
 }
 
-// Runs `service(context, ...args, cursor)` per page. When `args` change, the previous pages stay
-// visible until the new ones arrive, and a late result for older `args` is never displayed.
-export function usePagedQuery(key, service, args = []) {
+// Runs `service(context, cursor, filter)` per page. When `filter` changes, the previous pages stay
+// visible until the new ones arrive, and a late result for an older filter is never displayed.
+export function usePagedQuery(key, service, filter = null) {
   const context = useServiceContext();
-  return useInfiniteQuery({
-    queryKey: [...key, ...args],
-    queryFn: ({ pageParam }) => service(context, ...args, pageParam),
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
+    queryKey: [...key, filter],
+    queryFn: ({ pageParam }) => service(context, pageParam, filter),
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     placeholderData: keepPreviousData,
   });
+
+  // Requesting a page would cancel a refetch in progress and leave stale rows, so it waits for that.
+  const { refetch, fetchNextPage } = query;
+  const loadNextPage = useCallback(async () => {
+    if (queryClient.isFetching({ queryKey: key })) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  }, [queryClient, key, refetch, fetchNextPage]);
+
+  return { query, pages: query.data?.pages, loadNextPage };
 }
 
 // Runs a long `job(context, jobOptions)` that is aborted when `queryKey` changes or the caller unmounts.

@@ -34,11 +34,11 @@ function createDueEntries(pages) {
 }
 
 export function DueScreen() {
-  const query = useDuePagesQuery();
+  const { query, pages, loadNextPage } = useDuePagesQuery();
   const { today } = useCalendar();
   const { openItem, openCompletion } = useScreenLinks();
   const menu = useOverlay();
-  const entries = useMemo(() => query.data && createDueEntries(query.data.pages), [query.data]);
+  const entries = useMemo(() => pages && createDueEntries(pages), [pages]);
 
   const renderEntry = useCallback(
     ({ item: { type, title, row, isFirst, isLast } }) => {
@@ -78,7 +78,7 @@ export function DueScreen() {
     <>
       {entries.length > 0 ? (
         <PagedList
-          query={query}
+          onEndReached={loadNextPage}
           entries={entries}
           renderItem={renderEntry}
           ListHeaderComponent={AlertStatusNotice}

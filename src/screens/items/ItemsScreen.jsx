@@ -14,9 +14,9 @@ import { toggleValue } from "@/utils/arrays";
 
 export function ItemsScreen({ navigation }) {
   const [collapsedCategoryIds, setCollapsedCategoryIds] = useState([]);
-  const query = useItemPagesQuery(collapsedCategoryIds);
+  const { query, pages, loadNextPage } = useItemPagesQuery(collapsedCategoryIds);
   const { openItem } = useScreenLinks();
-  const entries = useMemo(() => query.data && createGroupedEntries(query.data.pages), [query.data]);
+  const entries = useMemo(() => pages && createGroupedEntries(pages), [pages]);
 
   const toggleCategory = useCallback(
     (categoryId) => setCollapsedCategoryIds((ids) => toggleValue(ids, categoryId)),
@@ -38,7 +38,7 @@ export function ItemsScreen({ navigation }) {
 
   if (!query.isSuccess) return <QueryFallback query={query} />;
   if (entries.length > 0)
-    return <PagedList query={query} entries={entries} renderItem={renderEntry} />;
+    return <PagedList onEndReached={loadNextPage} entries={entries} renderItem={renderEntry} />;
   return (
     <ScrollPage>
       <StatusView

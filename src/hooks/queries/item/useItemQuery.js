@@ -5,7 +5,7 @@ import { QUERY_KEYS } from "../queryKeys";
 import { usePagedQuery, useServiceQuery, useSnapshotQuery } from "../useServiceQuery";
 
 export function useItemPagesQuery(collapsedCategoryIds) {
-  return usePagedQuery(QUERY_KEYS.itemPages, getItemPage, [collapsedCategoryIds]);
+  return usePagedQuery(QUERY_KEYS.itemPages, getItemPage, collapsedCategoryIds);
 }
 
 export function useItemDetailQuery(itemId, recordLimit) {

@@ -3,7 +3,7 @@ import { QUERY_KEYS } from "../queryKeys";
 import { usePagedQuery, useServiceQuery } from "../useServiceQuery";
 
 export function useSearchPagesQuery(search) {
-  return usePagedQuery(QUERY_KEYS.searchPages, searchItems, [search]);
+  return usePagedQuery(QUERY_KEYS.searchPages, searchItems, search);
 }
 
 export function useLocationsQuery(enabled) {
