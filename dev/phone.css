@@ -60,10 +60,17 @@
   left: 22px;
 }
 
-/* Simulates Dynamic Type. Icons and the text of bars keep their size, as they do on iOS. */
+/* Simulates Dynamic Type. As on iOS, icons keep their size and the text of bars is capped. */
 .large-text [dir="auto"]:not([aria-hidden], [dir="auto"] *, [role="tablist"] *),
 .large-text .date-time-picker {
   zoom: 2;
+}
+
+.large-text [role="toolbar"] [dir="auto"] {
+  zoom: 1.3 !important;
+}
+.large-text [aria-level] {
+  zoom: 1 !important;
 }
 
 .date-time-picker {

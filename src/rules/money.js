@@ -11,8 +11,8 @@ const AMOUNT_PATTERNS = {
   ".": /^(\d*|[1-9]\d{0,2}(?:[, ']\d{2,3})*[, ']\d{3})(?:\.(\d*))?$/,
   ",": /^(\d*|[1-9]\d{0,2}(?:[. ']\d{2,3})*[. ']\d{3})(?:,(\d*))?$/,
 };
-// Arabic-Indic, Persian, Devanagari and Bengali digits, which regional keypads produce.
-const NATIVE_DIGITS = "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯";
+// Arabic-Indic, Persian, Devanagari, Bengali and full-width digits, which regional keypads produce.
+const NATIVE_DIGITS = "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯０１２３４５６７８９";
 const NATIVE_DIGITS_PATTERN = new RegExp(`[${NATIVE_DIGITS}]`, "g");
 
 export function getFractionDigitCount(currency) {
@@ -24,7 +24,8 @@ export function getFractionDigitCount(currency) {
 export function normalizeDigits(text) {
   return text
     .replace(NATIVE_DIGITS_PATTERN, (digit) => NATIVE_DIGITS.indexOf(digit) % 10)
-    .replace(/٫/g, ".")
+    .replace(/[٫．]/g, ".")
+    .replace(/，/g, ",")
     .replace(/[’٬]/g, "'")
     .replace(/\s+/g, " ")
     .trim();

@@ -77,14 +77,17 @@ export const pastDateSchema = dateSchema.custom((value, helpers) => {
   return value > latestDate && !isUnchanged ? createFieldError(helpers, "inFuture") : value;
 });
 
-export const timestampSchema = createPredicateSchema(
-  (value) =>
-    typeof value === "string" &&
-    TIMESTAMP_PATTERN.test(value) &&
-    isCalendarDate(value.slice(0, 10)) &&
-    !Number.isNaN(Date.parse(value)),
-  "invalidDate",
-).required();
+// Accepts ISO 8601 with a space for the "T" or no colon in the offset, and stores the strict form.
+export const timestampSchema = Joi.string()
+  .required()
+  .custom((value, helpers) => {
+    const timestamp = value.replace(" ", "T").replace(/([+-]\d{2})(\d{2})$/, "$1:$2");
+    const isValid =
+      TIMESTAMP_PATTERN.test(timestamp) &&
+      isCalendarDate(timestamp.slice(0, 10)) &&
+      !Number.isNaN(Date.parse(timestamp));
+    return isValid ? timestamp : createFieldError(helpers, "invalidDate");
+  });
 
 const amountSchema = makeNullable(createIntegerSchema(0, MAX_AMOUNT_MINOR, "invalidAmount"));
 

@@ -125,6 +125,32 @@ async function visitTransferScreens(app, inspectScreen) {
   await app.chooseFile(() => app.pressButton("Import CSV"), IMPORT_FILE);
   await inspectScreen("import", app.getButton("Import 2 items"));
   await inspectScreen("import-columns", app.getButton("Item, Name"));
+  await app.pressButton("Cancel");
+}
+
+// Fills every text to its length limit.
+async function visitLongTexts(app, inspectScreen) {
+  const createText = (length) =>
+    "A very long description of a thing ".repeat(60).slice(0, length - 1) + "x";
+  await app.openTab("Items");
+  await app.pressButton(/^Dishwasher/);
+  await app.pressButton("Edit");
+  await app.fillField("Name", createText(80));
+  await app.fillField("Serial number", "W".repeat(60));
+  await app.fillField("Location", createText(60));
+  await app.fillField("Notes", createText(2000));
+  await app.saveForm();
+  await inspectScreen("long-detail", app.getControl("heading", createText(80)));
+  await app.pressButton(/^Clean the filter, Every/);
+  await app.fillField("Title", createText(80));
+  await app.saveForm();
+  await app.pressButton("Delete item");
+  await inspectScreen("long-dialog", app.getButton("Delete"));
+  await app.pressInDialog("Cancel");
+  await app.goBack();
+  await inspectScreen("long-items", app.getButton(/^Appliances/));
+  await app.openTab("Due");
+  await inspectScreen("long-due", app.getText("3 days overdue"));
 }
 
 // Opens every screen and calls `onScreen(name)` once it has rendered.
@@ -144,4 +170,5 @@ export async function visitEveryScreen(app, onScreen) {
   await visitDueAndSearch(app, inspectScreen);
   await visitSettings(app, inspectScreen);
   await visitTransferScreens(app, inspectScreen);
+  await visitLongTexts(app, inspectScreen);
 }

@@ -12,7 +12,7 @@ export function ModalPage({ title, closeLabel = i18n.t("common.cancel"), headerA
   const borderColor = usePalette().divider;
   return (
     <View style={styles.page}>
-      <View style={[styles.header, { borderColor }]}>
+      <View role="toolbar" style={[styles.header, { borderColor }]}>
         <View style={styles.leading}>
           <BarButton label={closeLabel} onPress={navigation.goBack} />
         </View>

@@ -9,6 +9,7 @@ const TOTAL_LABEL_PATTERN =
   /^(?:(?:grand |sub[ -]?)?totals?|sum)(?: (?:value|cost|price|amount|spent|items))?(?: ?\(.*\))? ?:?$/i;
 // "Kitchen total", as spreadsheets label subtotals.
 const SUBTOTAL_LABEL_PATTERN = / (?:sub)?total:?$/i;
+const DIVIDER_PATTERN = /^[-=_*~`#]{3,}$/;
 // The columns in which a totals row can hold figures.
 const SUMMABLE_FIELDS = new Set(["price", "quantity", "currency", APPEND_TO_NOTES, IGNORE_COLUMN]);
 
@@ -28,6 +29,7 @@ function isTotalsRow(row, fields) {
 
 // Returns why `row` is not an item, or null when it is one.
 function getSkipReason(row, fields, headerCells) {
+  if (DIVIDER_PATTERN.test(row.cells.join(""))) return "divider";
   if (/^folder$/i.test(getFieldCell(row, fields, "entryType"))) return "folder";
   if (headerCells?.every((heading, index) => heading === (row.cells[index] ?? "")))
     return "headings";
