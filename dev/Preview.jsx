@@ -36,7 +36,11 @@ export function Preview() {
   return (
     <div className="preview">
       <main className={isTextLarge ? "phone large-text" : "phone"}>
-        {isLoadingData ? <p className="loading-message">Loading data…</p> : <App device={device} />}
+        {isLoadingData ? (
+          <p className="loading-message">Loading data…</p>
+        ) : (
+          <App key={isTextLarge} device={device} />
+        )}
         <PermissionPrompt />
       </main>
       <ControlPanel device={device} />

@@ -69,17 +69,22 @@
 .large-text [role="toolbar"] [dir="auto"] {
   zoom: 1.3 !important;
 }
+/* Paper caps its inputs and their labels at 1.5 times their size. */
+.large-text div:has(> [data-testid="text-input-outlined"]) [dir="auto"] {
+  font-size: 24px !important;
+  zoom: 1 !important;
+}
 .large-text [aria-level] {
   zoom: 1 !important;
 }
 
 .date-time-picker {
-  padding: 7px 8px;
+  padding: 8px 6px;
   border: 0;
   border-radius: 8px;
   background: light-dark(#f0f4f6, #262d32);
   color: light-dark(#14202a, #e5eaed);
-  font: 15px Inter_400Regular;
+  font: 14px Inter_400Regular;
 }
 .date-time-picker::-webkit-calendar-picker-indicator {
   margin-left: 0;

@@ -1,3 +1,4 @@
+import { Dimensions } from "react-native";
 import { create } from "zustand";
 
 // State shared by the preview's fake device and its panel.
@@ -13,3 +14,8 @@ export const usePreviewStore = create(() => ({
   isTextLarge: false,
   isLoadingData: false,
 }));
+
+// react-native-web always reports a font scale of 1. The app reads this one when it is remounted.
+usePreviewStore.subscribe(({ isTextLarge }) => {
+  Dimensions.get("window").fontScale = isTextLarge ? 2 : 1;
+});

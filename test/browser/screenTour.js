@@ -108,7 +108,7 @@ async function visitSettings(app, inspectScreen) {
   await inspectScreen("appearance", app.getControl("radio", "Dark"));
   await app.goBack();
   await app.pressButton(/^Remind me/);
-  await inspectScreen("lead-time-form", app.getField("Days before a warranty ends"));
+  await inspectScreen("lead-time-form", app.getField("Days before the end"));
   await app.pressButton("Cancel");
   await app.pressButton("Delete all data");
   await inspectScreen("delete-all", app.getText("This can’t be undone"));

@@ -29,7 +29,7 @@ test("a wider window changes the badges", async () => {
 
 test("a new lead time moves the warranty alert", async () => {
   await pressButton("Remind me, 14 days before");
-  await fillField("Days before a warranty ends", "5");
+  await fillField("Days before the end", "5");
   await pressButton("Save");
   expect(context.device.reminders.getState().pending).toContainEqual(
     expect.objectContaining({ fireAt: `${getOffsetDate(55)}T09:00` }),

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { MIN_ROW_HEIGHT, SPACING } from "@/constants/sizes";
+import { useRowTextStyle } from "@/hooks/useRowTextStyle";
 import { Tappable } from "../button/Tappable";
 
 // The layout of every row: `leading`, the text in `children`, `accessory`, then `trailing`.
@@ -13,12 +14,13 @@ export function RowLayout({
   children,
   ...containerProps
 }) {
+  const textStyle = useRowTextStyle();
   const Container = containerProps.onPress ? Tappable : View;
   return (
     <Container style={[styles.row, isCompact && styles.compact, style]} {...containerProps}>
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>{children}</View>
+        <View style={textStyle}>{children}</View>
         {accessory}
       </View>
       {trailing}
@@ -44,5 +46,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: "50%" },
 });

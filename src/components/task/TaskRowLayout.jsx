@@ -4,6 +4,7 @@ import { TASK_STATE_COLORS } from "@/constants/palette";
 import { MIN_ROW_HEIGHT, SPACING } from "@/constants/sizes";
 import { usePalette } from "@/contexts/AppearanceContext";
 import { useCalendar } from "@/contexts/CalendarContext";
+import { useRowTextStyle } from "@/hooks/useRowTextStyle";
 import { getTaskState } from "@/rules/schedule";
 import { joinLabels } from "@/utils/labels";
 import { ChipButton } from "../button/ChipButton";
@@ -14,13 +15,14 @@ import { AppText } from "../themed/AppText";
 // A task with its "Mark done" and menu buttons. Each handler receives `task`.
 export function TaskRowLayout({ task, subtitle, dueText, onPress, onComplete, onShowMenu }) {
   const backgroundColor = usePalette().card;
+  const textStyle = useRowTextStyle();
   const state = getTaskState(task, useCalendar().today);
   return (
     <View style={[styles.row, { backgroundColor }]}>
       <Tappable
         aria-label={joinLabels([task.title, subtitle, dueText])}
         onPress={() => onPress(task)}
-        style={styles.text}
+        style={[styles.text, textStyle]}
       >
         <AppText variant="label">{task.title}</AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={2}>
@@ -51,9 +53,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   text: {
     minHeight: MIN_ROW_HEIGHT,
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: "50%",
+
     gap: 1,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,

@@ -34,7 +34,7 @@ export function ItemDetailScreen({ navigation, route }) {
 
   useLayoutEffect(() => {
     const renderHeaderActions = () => (
-      <View style={styles.headerActions}>
+      <View role="toolbar" style={styles.headerActions}>
         <BarButton
           label={i18n.t("common.edit")}
           onPress={() => navigation.navigate("ItemEdit", { itemId })}
