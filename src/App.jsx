@@ -3,8 +3,8 @@ import { useFonts } from "expo-font";
 import { useMemo, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Portal } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { OverlayHost } from "@/components/dialog/OverlayHost";
 import { i18n } from "@/constants/i18n";
 import { FONT_ASSETS } from "@/constants/typography";
 import { AppearanceProvider } from "@/contexts/AppearanceContext";
@@ -45,9 +45,9 @@ function RunningApp() {
       <CalendarContext value={calendar}>
         <ErrorBoundary FallbackComponent={RenderErrorFallback}>
           <MessageProvider>
-            <Portal.Host>
+            <OverlayHost>
               <RootNavigator />
-            </Portal.Host>
+            </OverlayHost>
           </MessageProvider>
         </ErrorBoundary>
       </CalendarContext>

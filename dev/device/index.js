@@ -37,6 +37,8 @@ function createBrowserSystem() {
   return {
     ...system,
     appVersion: appConfig.expo.version,
+    // Browsers announce the "alert" and "status" roles themselves.
+    announceText: () => {},
     openSettings: () => usePreviewStore.setState({ isPanelOpen: true }),
     setAppearance(appearance) {
       document.documentElement.style.colorScheme = appearance === "system" ? "" : appearance;

@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from "react";
-import { AccessibilityInfo } from "react-native";
 import { getErrorText } from "@/errors/errorText";
+import { useDevice } from "./DeviceContext";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 9000;
@@ -10,6 +10,7 @@ const MessageActionsContext = createContext(null);
 
 // Holds the one transient message. It is kept above the navigator so that it outlives a closing screen.
 export function MessageProvider({ children }) {
+  const { system } = useDevice();
   const [message, setMessage] = useState(null);
   const actions = useMemo(
     () => ({
@@ -24,11 +25,11 @@ export function MessageProvider({ children }) {
 
   useEffect(() => {
     if (!message) return undefined;
-    AccessibilityInfo.announceForAccessibility(message.text);
+    system.announceText(message.text);
     const duration = message.action || message.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timeoutId = setTimeout(actions.dismissMessage, duration);
     return () => clearTimeout(timeoutId);
-  }, [message, actions]);
+  }, [system, message, actions]);
 
   return (
     <MessageActionsContext value={actions}>

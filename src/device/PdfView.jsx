@@ -7,7 +7,7 @@ const ALL_ORIGINS = ["*"];
 export function PdfView({ uri, label }) {
   return (
     <WebView
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ uri }}
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={({ url }) => url.startsWith("file:")}

@@ -37,6 +37,14 @@ function readProperty(path, propertyName) {
   return value;
 }
 
+// iOS puts its own copy of each picked document in "tmp/<bundle id>-Inbox".
+function listInboxEntries() {
+  return new Directory(Paths.document.parentDirectory, "tmp")
+    .list()
+    .filter((entry) => entry.name.endsWith("-Inbox"))
+    .flatMap((inbox) => inbox.list());
+}
+
 export const files = {
   getUri: (path) => resolveFile(path).uri,
   hasFile: async (path) => resolveFile(path).exists,
@@ -81,5 +89,6 @@ export const files = {
       const directory = new Directory(Paths.cache, name);
       if (directory.exists) directory.delete();
     }
+    for (const entry of listInboxEntries()) entry.delete();
   },
 };

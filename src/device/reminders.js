@@ -79,13 +79,13 @@ export function createReminders() {
     // Calls `listener(itemId)` for each tapped alert, including the one that launched the app.
     // Returns the unsubscribe function.
     onOpen(listener) {
-      function handleResponse(response) {
+      function reportTap(response) {
         Notifications.clearLastNotificationResponse();
         listener(getItemId(response.notification.request));
       }
       const launchResponse = Notifications.getLastNotificationResponse();
-      if (launchResponse) handleResponse(launchResponse);
-      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      if (launchResponse) reportTap(launchResponse);
+      const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
       return () => subscription.remove();
     },
 

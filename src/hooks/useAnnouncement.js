@@ -1,9 +1,10 @@
 import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useDevice } from "@/contexts/DeviceContext";
 
 // Has VoiceOver read `text` whenever it appears or changes. iOS has no live regions.
 export function useAnnouncement(text) {
+  const { system } = useDevice();
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text) system.announceText(text);
+  }, [system, text]);
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Fragment, useEffect, useState } from "react";
-import { Portal } from "react-native-paper";
 import { MessageBar } from "@/components/dialog/MessageBar";
+import { OverlayHost } from "@/components/dialog/OverlayHost";
 import { ProgressDialog } from "@/components/dialog/ProgressDialog";
 import { useMessages } from "@/contexts/MessageContext";
 import { isPresentedModally } from "./routes";
@@ -18,7 +18,7 @@ function FocusedOverlays({ hasTabBar }) {
   );
 }
 
-// Wraps each stack screen. A native modal covers the app's root portal host, so it gets its own,
+// Wraps each stack screen. A native modal covers the app's root overlay host, so it gets its own,
 // and the app-wide message and progress dialog are drawn by whichever screen is focused.
 export function ScreenOverlays({ navigation, route, children }) {
   const [isModal] = useState(() => isPresentedModally(navigation.getState(), route));
@@ -26,7 +26,7 @@ export function ScreenOverlays({ navigation, route, children }) {
   // A message about the previous screen would cover the buttons of a newly opened one.
   useEffect(dismissMessage, [dismissMessage]);
 
-  const Host = isModal ? Portal.Host : Fragment;
+  const Host = isModal ? OverlayHost : Fragment;
   return (
     <Host>
       {children}

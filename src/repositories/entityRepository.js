@@ -1,5 +1,5 @@
 import { AppError } from "@/errors/AppError";
-import { splitIntoBatches } from "@/utils/batches";
+import { splitIntoBatches } from "@/utils/jobs";
 import { TABLE_NAMES, TABLES } from "./tables";
 
 export const ROWS_PER_STATEMENT = 1000;

@@ -4,7 +4,9 @@ import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths"
 import { formatISO } from "date-fns/formatISO";
 
 // A calendar date is a "YYYY-MM-DD" string. Days are counted in UTC, which has no daylight saving.
-const CALENDAR_DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
+
+// The pattern checks ranges because Hermes parses month 13 as January of the next year.
+const CALENDAR_DATE_PATTERN = /^[1-9]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 // date-fns reads and writes local fields. Local noon has the same date in any zone and on any day.
 function toLocalNoon(date) {

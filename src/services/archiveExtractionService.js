@@ -3,7 +3,7 @@ import { AppError } from "@/errors/AppError";
 import { openArchive } from "@/formats/archiveReader";
 import { BACKUP_ENTRY_NAME, CHECKSUM_ENTRY_NAME, getAttachmentEntryName } from "@/formats/backup";
 import { getStorageName } from "@/rules/attachments";
-import { createProgressTracker } from "@/utils/batches";
+import { createProgressTracker } from "@/utils/jobs";
 import {
   assertSizeWithinLimit,
   storeAttachmentFile,

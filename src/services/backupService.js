@@ -18,7 +18,7 @@ import {
 import { selectSettings } from "@/repositories/settingsRepository";
 import { TABLE_NAMES } from "@/repositories/tables";
 import { getStoragePath } from "@/rules/attachments";
-import { createPhaseOptions, createProgressTracker } from "@/utils/batches";
+import { createPhaseOptions, createProgressTracker } from "@/utils/jobs";
 import { getLatestAllowedDate } from "@/validation/backupValidation";
 import { assertSizeWithinLimit, getTemporaryPath } from "./fileStorageService";
 

@@ -4,7 +4,7 @@ import { createFileName } from "@/formats/fileNames";
 import { createClaimSheet } from "@/formats/report/claimSheet";
 import { createPdfAppendix } from "@/formats/report/pdfAppendix";
 import { getStorageName, getStoragePath, isPdfAttachment } from "@/rules/attachments";
-import { createProgressTracker } from "@/utils/batches";
+import { createProgressTracker, raceWithAbort } from "@/utils/jobs";
 import { writeTemporaryFile } from "./fileStorageService";
 import { getItemDetail } from "./itemDetailService";
 import { selectDateBounds } from "./settingsService";
@@ -44,7 +44,9 @@ export async function exportClaimSheet(context, itemId, jobOptions) {
     today: context.getToday(),
     formatters: context.formatters,
   });
-  const sheetBytes = await files.readFile(await printer.printToFile(html));
+  const sheetBytes = await files.readFile(
+    await raceWithAbort(printer.printToFile(html), jobOptions),
+  );
   const fileName = createFileName(i18n.t("claim.fileName", { item: detail.item.name }), "pdf");
   const path = await writeTemporaryFile(
     files,

@@ -2,7 +2,7 @@ import { createCsvHeader, createCsvRows } from "@/formats/csvExport";
 import { encodeUtf8 } from "@/formats/utf8";
 import { countEntities } from "@/repositories/entityRepository";
 import { forEachExportBatch } from "@/repositories/itemRepository";
-import { createProgressTracker } from "@/utils/batches";
+import { createProgressTracker } from "@/utils/jobs";
 import { getTemporaryPath } from "./fileStorageService";
 import { selectDateBounds } from "./settingsService";
 

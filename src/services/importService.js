@@ -5,7 +5,7 @@ import { convertRow } from "@/formats/import/rowConversion";
 import { upsertEntities } from "@/repositories/entityRepository";
 import { selectItemIdentities } from "@/repositories/itemRepository";
 import { foldCase } from "@/rules/textFolding";
-import { createProgressTracker, splitIntoBatches } from "@/utils/batches";
+import { createProgressTracker, splitIntoBatches } from "@/utils/jobs";
 import { assignCategories } from "./categoryService";
 import { createIdentity } from "./entityIdentity";
 import { assertSizeWithinLimit } from "./fileStorageService";

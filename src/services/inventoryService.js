@@ -3,7 +3,7 @@ import { countEntities } from "@/repositories/entityRepository";
 import { selectInventoryTotals } from "@/repositories/inventoryRepository";
 import { forEachExportBatch } from "@/repositories/itemRepository";
 import { summarizeInventory } from "@/rules/inventory";
-import { createPhaseOptions, createProgressTracker } from "@/utils/batches";
+import { createPhaseOptions, createProgressTracker, raceWithAbort } from "@/utils/jobs";
 import { getTemporaryPath } from "./fileStorageService";
 
 async function selectSummary(db, grouping) {
@@ -41,6 +41,6 @@ export async function exportInventoryReport(context, grouping, jobOptions) {
     formatters: context.formatters,
   });
   const path = getTemporaryPath(`home-inventory-${today}.pdf`);
-  await files.renameFile(await printer.printToFile(html), path);
+  await files.renameFile(await raceWithAbort(printer.printToFile(html), jobOptions), path);
   return { path };
 }

@@ -11,7 +11,7 @@ import {
 import { updatePreferences } from "@/repositories/settingsRepository";
 import { TABLE_NAMES } from "@/repositories/tables";
 import { getStorageName } from "@/rules/attachments";
-import { createPhaseOptions, createProgressTracker } from "@/utils/batches";
+import { createPhaseOptions, createProgressTracker } from "@/utils/jobs";
 import { validateBackup } from "@/validation/backupValidation";
 import { extractAttachments, extractBackupJson } from "./archiveExtractionService";
 import {

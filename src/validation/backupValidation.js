@@ -4,7 +4,7 @@ import { getFieldErrorText } from "@/errors/errorText";
 import { addCalendarDays } from "@/rules/calendar";
 import { isReservedCategoryName } from "@/rules/categories";
 import { foldCase } from "@/rules/textFolding";
-import { createProgressTracker, splitIntoBatches } from "@/utils/batches";
+import { createProgressTracker, splitIntoBatches } from "@/utils/jobs";
 import { backupEnvelopeSchema, ENTITY_SCHEMAS } from "./backupSchemas";
 import { preferencesSchema } from "./settingsValidation";
 import { checkInput } from "./validate";

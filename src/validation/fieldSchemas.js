@@ -4,7 +4,8 @@ import { isCalendarDate } from "@/rules/calendar";
 
 // SQLite truncates text at NUL, and UTF-8 cannot encode an unpaired surrogate.
 const UNSTORABLE_PATTERN = /[\0\ud800-\udfff]/gu;
-const TIMESTAMP_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}(:\d{2}(\.\d+)?)?(Z|[+-]\d{2}:\d{2})?$/;
+const TIMESTAMP_PATTERN =
+  /^\d{4}-\d{2}-\d{2}T([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-][01]\d:[0-5]\d)?$/;
 
 // Returns a Joi error whose `code` is a key under "validation" in the locale file.
 export function createFieldError(helpers, code, params = {}) {
@@ -82,10 +83,7 @@ export const timestampSchema = Joi.string()
   .required()
   .custom((value, helpers) => {
     const timestamp = value.replace(" ", "T").replace(/([+-]\d{2})(\d{2})$/, "$1:$2");
-    const isValid =
-      TIMESTAMP_PATTERN.test(timestamp) &&
-      isCalendarDate(timestamp.slice(0, 10)) &&
-      !Number.isNaN(Date.parse(timestamp));
+    const isValid = TIMESTAMP_PATTERN.test(timestamp) && isCalendarDate(timestamp.slice(0, 10));
     return isValid ? timestamp : createFieldError(helpers, "invalidDate");
   });
 

@@ -1,5 +1,6 @@
 import { files as nativeFiles } from "@/device/files";
 import { createFakeFiles } from "../fakes/fakeFiles";
+import { File, Paths } from "../mocks/expoFileSystem";
 
 jest.mock("expo-file-system", () => require("../mocks/expoFileSystem"));
 
@@ -51,4 +52,17 @@ describe.each([
     expect(await files.hasFile(PATH)).toBe(false);
     expect(await files.listFileNames("documents/attachments")).toEqual(["kept.txt"]);
   });
+});
+
+test.each([
+  "Library/Caches/DocumentPicker",
+  "Library/Caches/ImagePicker",
+  "Library/Caches/ImageManipulator",
+  "Library/Caches/Print",
+  "tmp/app.housekept.ios-Inbox",
+])("the adapter deletes the copies in %s", async (directoryPath) => {
+  const file = new File(Paths.document.parentDirectory, directoryPath, "copy");
+  file.create({ intermediates: true });
+  await nativeFiles.deleteTemporaryFiles();
+  expect(file.exists).toBe(false);
 });

@@ -115,3 +115,14 @@ describe("the home inventory", () => {
     expect(getPrintedHtml().match(/Dishwasher|Sold/g)).toEqual(Array(4).fill("Dishwasher"));
   });
 });
+
+test("a report can be cancelled while the printer does not answer", async () => {
+  const controller = new AbortController();
+  jest.spyOn(context.device.printer, "printToFile").mockImplementation(() => {
+    setTimeout(() => controller.abort());
+    return new Promise(() => {});
+  });
+  await expect(
+    exportInventoryReport(context, "category", { signal: controller.signal }),
+  ).rejects.toMatchObject({ code: "cancelled" });
+});

@@ -36,7 +36,11 @@ export class Directory extends FileSystemEntry {
   }
 
   list() {
-    return fs.readdirSync(this.path).map((name) => new File(this, name));
+    return fs
+      .readdirSync(this.path, { withFileTypes: true })
+      .map((entry) =>
+        entry.isDirectory() ? new Directory(this, entry.name) : new File(this, entry.name),
+      );
   }
 }
 
@@ -81,7 +85,11 @@ export class File extends FileSystemEntry {
   }
 }
 
+const containerUri = `file://${createTemporaryDirectory()}`;
+for (const name of ["Documents", "Library/Caches", "tmp"])
+  new Directory(containerUri, name).create({ intermediates: true });
+
 export const Paths = {
-  document: new Directory(`file://${createTemporaryDirectory()}`),
-  cache: new Directory(`file://${createTemporaryDirectory()}`),
+  document: new Directory(containerUri, "Documents"),
+  cache: new Directory(containerUri, "Library/Caches"),
 };

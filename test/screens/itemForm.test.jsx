@@ -48,6 +48,19 @@ test("a warranty that ends before the purchase blocks Save", async () => {
   expect(await readItems()).toEqual([]);
 });
 
+test("a field's error is announced with its label", async () => {
+  await startNewItem();
+  await fillField("Name", " ");
+  await pressButton("Save");
+  expect(context.device.system.announceText).toHaveBeenCalledWith("Name: This is required.");
+});
+
+test("an open dialog hides the form from VoiceOver", async () => {
+  await startNewItem();
+  await pressButton("Cancel");
+  expect(screen.queryByLabelText("Name")).toBeNull();
+});
+
 test("a double tap on Save makes one item", async () => {
   await startNewItem();
   const saveButton = screen.getByRole("button", { name: "Save" });

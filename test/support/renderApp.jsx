@@ -23,6 +23,7 @@ export async function createScreenContext(deviceOptions) {
     scanner: { requestPermission: jest.fn(async () => true), BarcodeCamera: FakeBarcodeCamera },
     system: {
       appVersion: "1.0.0",
+      announceText: jest.fn(),
       copyText: jest.fn(),
       hideSplashScreen: jest.fn(),
       openSettings: jest.fn(),

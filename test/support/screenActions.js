@@ -13,9 +13,8 @@ export async function runAndSettle(action = () => {}) {
   }
 }
 
-// Presses the last matching control, which is the one in a dialog when a dialog is open.
 export function pressControl(role, name) {
-  const control = screen.getAllByRole(role, { name }).at(-1);
+  const control = screen.getByRole(role, { name });
   return runAndSettle(() => fireEvent.press(control));
 }
 

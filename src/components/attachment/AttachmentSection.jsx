@@ -54,7 +54,7 @@ export function AttachmentSection({ itemId, attachments }) {
       }
       action={
         addMutation.isPending && (
-          <ActivityIndicator aria-label={i18n.t("common.loading")} color={palette.accent} />
+          <ActivityIndicator accessibilityLabel={i18n.t("common.loading")} color={palette.accent} />
         )
       }
     >

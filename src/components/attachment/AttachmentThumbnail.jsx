@@ -1,8 +1,9 @@
 import { Image } from "expo-image";
+import { TILE_SIZE } from "@/constants/sizes";
 import { useAttachmentUri } from "@/hooks/useAttachmentUri";
 
-// A square preview, decoded at its displayed size. It is not cached on disk, where a copy would
-// outlive the attachment.
+// A square preview. In list rows it is decoded at its displayed size, which is cheaper but softer.
+// It is not cached on disk, where a copy would outlive the attachment.
 export function AttachmentThumbnail({ storageName, size }) {
   const uri = useAttachmentUri(storageName);
   return (
@@ -12,7 +13,7 @@ export function AttachmentThumbnail({ storageName, size }) {
       source={{ uri }}
       recyclingKey={storageName}
       cachePolicy="memory"
-      enforceEarlyResizing
+      enforceEarlyResizing={size === TILE_SIZE.row}
       style={{ width: size, height: size, borderRadius: size / 4 }}
     />
   );

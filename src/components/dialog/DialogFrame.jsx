@@ -1,8 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Modal, Portal } from "react-native-paper";
-import { i18n } from "@/constants/i18n";
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { usePalette } from "@/contexts/AppearanceContext";
+import { OverlayModal } from "./OverlayHost";
 
 const MAX_HEIGHT_FRACTION = 0.8;
 
@@ -11,21 +10,20 @@ export function DialogFrame({ isVisible, label, onDismiss, children }) {
   const backgroundColor = usePalette().card;
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        dismissable={Boolean(onDismiss)}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel={i18n.t("common.dismiss")}
-        contentContainerStyle={[styles.dialog, { backgroundColor }]}
-      >
-        <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
-          <View role="dialog" aria-label={label} style={styles.content}>
-            {children}
-          </View>
-        </ScrollView>
-      </Modal>
-    </Portal>
+    <OverlayModal
+      label={label}
+      isVisible={isVisible}
+      dismissable={Boolean(onDismiss)}
+      onDismiss={onDismiss}
+
+      contentContainerStyle={[styles.dialog, { backgroundColor }]}
+    >
+      <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+        <View role="dialog" aria-label={label} style={styles.content}>
+          {children}
+        </View>
+      </ScrollView>
+    </OverlayModal>
   );
 }
 

@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { i18n } from "@/constants/i18n";
 import { SPACING } from "@/constants/sizes";
@@ -10,6 +12,15 @@ import { DialogFrame } from "./DialogFrame";
 // Blocks the screen while a job started by runWithProgress runs.
 export function ProgressDialog() {
   const { isRunning, label, fraction, cancelJob } = useProgressStore();
+  const navigation = useNavigation();
+
+  // Swiping the screen away would look like cancelling, yet the job would continue.
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isRunning]);
+
   return (
     <DialogFrame isVisible={isRunning} label={label}>
       <AppText variant="heading" style={styles.label}>

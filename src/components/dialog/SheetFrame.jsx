@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
-import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { i18n } from "@/constants/i18n";
 import { RADIUS, SPACING } from "@/constants/sizes";
 import { usePalette } from "@/contexts/AppearanceContext";
 import { BarButton } from "../button/BarButton";
 import { AppText } from "../themed/AppText";
+import { OverlayModal } from "./OverlayHost";
 
 const MAX_HEIGHT_FRACTION = 0.7;
 
@@ -21,31 +21,30 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   return (
-    <Portal>
-      <Modal
-        visible={overlay.isVisible}
-        onDismiss={overlay.closeOverlay}
-        overlayAccessibilityLabel={i18n.t("common.dismiss")}
-        style={styles.container}
-        contentContainerStyle={[styles.sheet, { backgroundColor }]}
-      >
-        <View role="dialog" aria-label={title} style={{ maxHeight }}>
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </AppText>
-            <BarButton label={closeLabel} onPress={overlay.closeOverlay} />
-          </View>
-          <FlatList
-            data={rows}
-            renderItem={({ item }) => renderRow(item)}
-            initialNumToRender={30}
-            alwaysBounceVertical={false}
-            contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.sm }}
-          />
+    <OverlayModal
+      label={title}
+      isVisible={overlay.isVisible}
+      onDismiss={overlay.closeOverlay}
+
+      style={styles.container}
+      contentContainerStyle={[styles.sheet, { backgroundColor }]}
+    >
+      <View role="dialog" aria-label={title} style={{ maxHeight }}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          <BarButton label={closeLabel} onPress={overlay.closeOverlay} />
         </View>
-      </Modal>
-    </Portal>
+        <FlatList
+          data={rows}
+          renderItem={({ item }) => renderRow(item)}
+          initialNumToRender={30}
+          alwaysBounceVertical={false}
+          contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.sm }}
+        />
+      </View>
+    </OverlayModal>
   );
 }
 

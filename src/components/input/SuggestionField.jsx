@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/constants/sizes";
 import { useActiveField } from "@/contexts/ActiveFieldContext";
 import { useFormField } from "@/hooks/forms/useFormField";
+import { useScrollAboveKeyboard } from "@/hooks/forms/useScrollAboveKeyboard";
 import { useUsedValuesQuery } from "@/hooks/queries/search/useSearchQuery";
 import { foldText } from "@/rules/textFolding";
 import { ActionRow } from "../list/ActionRow";
@@ -40,10 +41,12 @@ function SuggestionList({ name }) {
 // A text field that offers the values which other items have in the column `name`.
 export function SuggestionField({ name, label }) {
   const [activeField] = useActiveField();
+  const isActive = activeField === name;
+  const handleLayout = useScrollAboveKeyboard(isActive);
   return (
-    <View>
+    <View onLayout={handleLayout}>
       <TextField name={name} label={label} autoCapitalize="sentences" />
-      {activeField === name && <SuggestionList name={name} />}
+      {isActive && <SuggestionList name={name} />}
     </View>
   );
 }

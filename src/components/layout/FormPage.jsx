@@ -27,7 +27,7 @@ export function FormPage({ title, closeLabel, controller, footer, children }) {
       )}
       <FormProvider {...form}>
         <ActiveFieldProvider>
-          <ScrollPage gap={SPACING.md} footer={footer}>
+          <ScrollPage hasTextInputs gap={SPACING.md} footer={footer}>
             {children}
           </ScrollPage>
         </ActiveFieldProvider>

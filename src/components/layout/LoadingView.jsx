@@ -22,7 +22,7 @@ export function LoadingView({ label = i18n.t("common.loading"), progress }) {
   return (
     <View style={styles.container}>
       {progress === undefined ? (
-        <ActivityIndicator aria-label={label} color={palette.accent} />
+        <ActivityIndicator accessibilityLabel={label} color={palette.accent} />
       ) : (
         <FractionBar label={label} fraction={progress} />
       )}

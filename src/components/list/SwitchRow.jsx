@@ -11,7 +11,7 @@ export function SwitchRow({ icon, label, isOn, onChange }) {
       label={label}
       trailing={
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ true: palette.accent, false: palette.divider }}

@@ -1,7 +1,7 @@
 import { memo, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import { ICON_SIZE } from "@/constants/sizes";
+import { ICON_SIZE, RADIUS } from "@/constants/sizes";
 import { usePalette } from "@/contexts/AppearanceContext";
 import { useCalendar } from "@/contexts/CalendarContext";
 import { getRelativeDueLabel, joinLabels } from "@/utils/labels";
@@ -49,6 +49,7 @@ export const DueTaskRow = memo(function DueTaskRow({
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <ReanimatedSwipeable
         ref={swipeableRef}
+        containerStyle={[isFirst && styles.first, isLast && styles.last]}
         overshootLeft={false}
         overshootRight={false}
         renderLeftActions={renderSwipeAction}
@@ -75,5 +76,8 @@ export const DueTaskRow = memo(function DueTaskRow({
 });
 
 const styles = StyleSheet.create({
+  // iOS draws the card's outline behind its children, so the opaque row is clipped inside the corners.
+  first: { borderTopLeftRadius: RADIUS.card - 1, borderTopRightRadius: RADIUS.card - 1 },
+  last: { borderBottomLeftRadius: RADIUS.card - 1, borderBottomRightRadius: RADIUS.card - 1 },
   swipeAction: { width: 96, alignItems: "center", justifyContent: "center" },
 });

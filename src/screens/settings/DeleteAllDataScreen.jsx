@@ -23,7 +23,7 @@ export function DeleteAllDataScreen() {
 
   return (
     <ModalPage title={title}>
-      <ScrollPage>
+      <ScrollPage hasTextInputs>
         <PageIntro
           icon="trash-can-outline"
           color="danger"

@@ -22,6 +22,14 @@ export function createPhaseOptions({ onProgress, signal } = {}, start, end) {
   };
 }
 
+// Settles like `promise`, or rejects as soon as `signal` is aborted. For work that cannot be interrupted.
+export function raceWithAbort(promise, { signal } = {}) {
+  return new Promise((resolve, reject) => {
+    signal?.addEventListener("abort", () => reject(new AppError("cancelled")));
+    promise.then(resolve, reject);
+  });
+}
+
 export function splitIntoBatches(values, batchSize) {
   const batches = [];
   for (let start = 0; start < values.length; start += batchSize) {
