@@ -12,6 +12,7 @@ export function useScreenLinks() {
         navigation.navigate("CompleteTask", { itemId, taskId: id }),
       openPostponement: ({ id, itemId }) =>
         navigation.navigate("PostponeTask", { itemId, taskId: id }),
+      openPermissionExplainer: () => navigation.navigate("PermissionExplainer"),
       returnToItems: () => navigation.popTo("Tabs", { screen: "Items" }),
     }),
     [navigation],

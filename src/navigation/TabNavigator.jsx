@@ -76,7 +76,7 @@ export function TabNavigator({ navigation }) {
 
 const styles = StyleSheet.create({
   tabBar: { position: "absolute" },
-  tabLabel: { fontFamily: FONTS.medium, lineHeight: 13 },
-  badge: { fontFamily: FONTS.semibold, fontSize: 11 },
+  tabLabel: { fontFamily: FONTS.medium, lineHeight: 13, flexShrink: 0 },
+  badge: { fontFamily: FONTS.semibold, fontSize: 11, end: -9 },
   headerButton: { marginRight: SPACING.sm },
 });

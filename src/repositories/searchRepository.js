@@ -1,3 +1,4 @@
+import { getTermVariants } from "@/rules/search";
 import { ITEM_ROW_COLUMNS } from "./sqlFragments";
 
 // A condition is `[sql, ...params]`. These mirror getWarrantyStatus for the same expiring range.
@@ -35,7 +36,10 @@ function createSourceClause(criteria, lastRow) {
       "id IN (SELECT itemId FROM tasks INDEXED BY tasks_by_due_date WHERE nextDueDate <= ?)";
     conditions.push([sql, criteria.lastUpcomingDate]);
   }
-  conditions.push(...criteria.terms.map((term) => ["instr(searchText, ?)", term]));
+  for (const term of criteria.terms) {
+    const alternatives = getTermVariants(term).map((variant) => ["instr(searchText, ?)", variant]);
+    conditions.push(joinConditions(alternatives, "OR"));
+  }
 
   const [whereSql, ...params] = joinConditions(conditions, "AND");
   return { sql: `FROM items INDEXED BY items_by_name WHERE ${whereSql}`, params };

@@ -4,6 +4,7 @@ import { foldText } from "./textFolding";
 const SECONDARY_FIELDS = ["serialNumber", "model", "brand", "location", "store", "notes"];
 const IDENTIFIER_FIELDS = new Set(["serialNumber", "model"]);
 const IDENTIFIER_SEPARATORS_PATTERN = /[\s\-./:_]/g;
+const MIN_CODE_LENGTH = 4;
 const EXCERPT_PREFIX_LENGTH = 16;
 const EXCERPT_LENGTH = 70;
 
@@ -25,6 +26,14 @@ export function createSearchText(item) {
 
 export function splitSearchTerms(query) {
   return [...new Set(foldText(query).split(/[\s\0]+/))].filter(Boolean);
+}
+
+// Returns the spellings that match `term`. A hyphenated code such as "sn-4471" also matches "SN4471".
+export function getTermVariants(term) {
+  const compactTerm = term.replace(/-/g, "");
+  const isHyphenatedCode =
+    compactTerm !== term && compactTerm.length >= MIN_CODE_LENGTH && /\d/.test(term);
+  return isHyphenatedCode ? [term, compactTerm] : [term];
 }
 
 // Folding changes the length of a string, so the source index is found by binary search.
@@ -57,8 +66,9 @@ export function findSecondaryMatches(item, terms) {
   const foldedName = foldText(item.name);
   const matchesByField = new Map();
   for (const term of terms) {
-    if (foldedName.includes(term)) continue;
-    const field = SECONDARY_FIELDS.find((candidate) => foldField(item, candidate).includes(term));
+    const containsTerm = (text) => getTermVariants(term).some((variant) => text.includes(variant));
+    if (containsTerm(foldedName)) continue;
+    const field = SECONDARY_FIELDS.find((candidate) => containsTerm(foldField(item, candidate)));
     if (field && !matchesByField.has(field)) {
       const text = createExcerpt(item[field].replace(/\s+/g, " "), term);
       matchesByField.set(field, { field, text });

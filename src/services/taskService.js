@@ -17,13 +17,14 @@ export function getTaskDetail(context, { itemId, taskId = null }) {
   }));
 }
 
-// Updates the task `id`, or creates one.
-export function saveTask(context, { id, isFixedSchedule, ...input }) {
+// Updates the given fields of the task `id`, or creates a task.
+export function saveTask(context, { id, ...input }) {
   return context.commitChanges(async (db) => {
     const storedTask = id ? await getEntity(db, "tasks", id) : null;
     const schema = storedTask?.nextDueDate === null ? taskFieldsSchema : activeTaskSchema;
     const fields = validateInput(schema, { ...storedTask, ...input });
     await getEntity(db, "items", fields.itemId);
+    const isFixedSchedule = input.isFixedSchedule ?? Boolean(storedTask?.anchorDate);
     const anchorDate = getAnchorDate({ ...fields, isFixedSchedule }, storedTask);
     const task = applyChanges(context, storedTask ?? createIdentity(context), {
       ...fields,

@@ -56,10 +56,10 @@ export function getRepeatLabel(task) {
   return task.anchorDate ? i18n.t("tasks.onFixedDates", { interval }) : interval;
 }
 
-// Returns a repair's own title, its task's title, or "(task removed)".
-export function getRecordTitle(record, tasks) {
+// Returns a repair's own title, its task's title, or the text of `fallbackKey`.
+export function getRecordTitle(record, tasks, fallbackKey = "history.taskRemoved") {
   const task = tasks.find(({ id }) => id === record.taskId);
-  return record.title ?? task?.title ?? i18n.t("history.taskRemoved");
+  return record.title ?? task?.title ?? i18n.t(fallbackKey);
 }
 
 // Returns `{ field, label, value }` for each of `fields`, with the value formatted; "" when unset.

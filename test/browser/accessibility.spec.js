@@ -5,9 +5,11 @@ import { visitEveryScreen } from "./screenTour";
 const FAILING_IMPACTS = ["serious", "critical"];
 
 async function findViolations(page) {
+  // The page under an open dialog is dimmed and inactive, so only the dialog is checked.
+  const isDialogOpen = (await page.getByRole("dialog").count()) > 0;
   // Legacy mode runs in the page itself, which is several times quicker and suffices without frames.
   const { violations } = await new AxeBuilder({ page })
-    .include("main")
+    .include(isDialogOpen ? '[role="dialog"]' : "main")
     .options({ resultTypes: ["violations"] })
     .setLegacyMode()
     .analyze();

@@ -101,6 +101,12 @@ describe("warranties", () => {
     expect(await listProblems(createLines("Warranty", cell))).toEqual([[2, "Warranty", code]]);
   });
 
+  test("Yes is kept in the notes beside an end date", async () => {
+    expect(await convertLines(["Item,Warranty?,Expires", "TV,Yes,2028-01-05"])).toMatchObject([
+      { warrantyEndDate: "2028-01-05", notes: "Warranty?: Yes" },
+    ]);
+  });
+
   test("a typed status of Active is not taken for a lifetime warranty", async () => {
     expect(await convertLines(createLines("Warranty status", "Active"))).toMatchObject([
       { lifetimeWarranty: false, notes: "Warranty status: Active" },
@@ -113,6 +119,7 @@ describe("prices", () => {
     ["Cost", "$1,249.90", 124990, "USD"],
     ["Cost", "1.249,90 €", 124990, "EUR"],
     ["Cost", "£12", 1200, "GBP"],
+    ["Cost", "１２．５０", 1250, "USD"],
     ["Cost", "1 249,90 Kč", 124990, "CZK"],
     ["Cost (EUR)", "249,9", 24990, "EUR"],
     ["Price GBP", "5", 500, "GBP"],

@@ -114,6 +114,10 @@ describe("an accepted backup", () => {
   test.each([
     ["only the required fields", createMinimalBackup()],
     ["a byte-order mark and CRLF", `\ufeff${createMinimalBackup().replaceAll("\n", "\r\n")}`],
+    [
+      "a loosely written timestamp",
+      createMinimalBackup((backup) => (backup.exportedAt = "2026-06-01 10:00:00+0200")),
+    ],
     ["unknown keys", createMinimalBackup(({ items }) => Object.assign(items[0], { colour: {} }))],
     ["a record without a task", createMinimalBackup(({ records }) => (records[0].taskId = null))],
     [

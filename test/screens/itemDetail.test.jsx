@@ -49,6 +49,26 @@ test("an edit changes only the edited field", async () => {
   ]);
 });
 
+test("a first price is saved in the region's currency", async () => {
+  await addItem(context);
+  await openDishwasher();
+  await pressButton("Edit");
+  await pressButton("More details");
+  await fillField("Price", "20");
+  await pressButton("Save");
+  expect(screen.getByText("$20.00")).toBeOnTheScreen();
+});
+
+test("saving a duplicate shows the copy", async () => {
+  await addItem(context);
+  await openDishwasher();
+  await pressButton("More actions");
+  await pressButton("Duplicate");
+  await fillField("Name", "Second dishwasher");
+  await pressButton("Save");
+  expect(screen.getByRole("heading", { name: "Second dishwasher" })).toBeOnTheScreen();
+});
+
 test("the history of a deleted task shows (task removed)", async () => {
   await addPopulatedItem(context);
   await openDishwasher();

@@ -79,6 +79,24 @@ test("a failed write shows an error and keeps what was typed", async () => {
   expect(screen.getByLabelText("Name")).toHaveDisplayValue("Dishwasher");
 });
 
+describe("Save and add another", () => {
+  test("ignores a second tap", async () => {
+    await startNewItem();
+    await pressButton("Save and add another");
+    await pressButton("Save and add another");
+    expect(screen.getByText(/^“Dishwasher” saved/)).toBeOnTheScreen();
+  });
+
+  test("keeps the characters typed during the save", async () => {
+    await startNewItem();
+    await runAndSettle(() => {
+      fireEvent.press(screen.getByRole("button", { name: "Save and add another" }));
+      fireEvent.changeText(screen.getByLabelText("Name"), "DishwasherKe");
+    });
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Ke");
+  });
+});
+
 describe("Cancel", () => {
   test("closes an untouched form at once", async () => {
     await renderApp(context);

@@ -100,7 +100,7 @@ test.each([
   [{}, "granted", /^Alert on Nov 11, 2026 at 9:00\sAM$/],
   [{ reminderEnabled: false }, "granted", "No alert: the reminder is off"],
   [{ nextDueDate: getOffsetDate(-1) }, "granted", /^No alert: Nov 9, 2026 .* has passed$/],
-  [{}, "denied", "No alert: notifications aren’t allowed"],
+  [{}, "denied", "No alert: notifications aren’t turned on"],
 ])(
   "item detail explains the alert of a task with %j and permission %s",
   async (fields, permission, expectedText) => {
@@ -127,6 +127,22 @@ describe("tapping an alert", () => {
     await runAndSettle(() => context.device.reminders.tapAlert(alert.id));
     await pressButton("Close");
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("Kettle");
+  });
+
+  test("and completing the task is not undone by saving the open form", async () => {
+    const alert = await deliverTaskAlert();
+    await renderApp(context);
+    await pressButton(/^Dishwasher/);
+    await pressButton(/^Clean filter/);
+    await fillField("Title", "Rinse filter");
+    await runAndSettle(() => context.device.reminders.tapAlert(alert.id));
+    await pressButton("Mark done");
+    await pressButton("Save");
+    await pressButton("Close");
+    await pressButton("Save");
+    expect((await readTables(context)).tasks).toMatchObject([
+      { title: "Rinse filter", nextDueDate: null },
+    ]);
   });
 
   test("says so when the item is gone", async () => {

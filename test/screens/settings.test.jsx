@@ -1,8 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { PALETTES } from "@/constants/palette";
 import { createScreenContext, renderApp } from "../support/renderApp";
-import { fillField, openTab, pressButton, pressControl } from "../support/screenActions";
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from "../support/screenActions";
 import { addPopulatedItem, getOffsetDate, readTables } from "../support/testContext";
+import { exportJsonText } from "../support/transfers";
 
 jest.useFakeTimers();
 
@@ -70,6 +77,18 @@ test("Delete all data stays disabled until DELETE is typed", async () => {
   await pressButton("Delete all data");
   await fillField("Type DELETE to confirm", "DELET");
   expect(screen.getByRole("button", { name: "Delete all data" })).toBeDisabled();
+});
+
+test("a restore offers alerts while permission is unknown", async () => {
+  const { device } = context;
+  device.reminders.setPermission("unknown");
+  await runAndSettle(device.simulateForeground);
+  device.pickDocument.mockResolvedValue(device.createPickedFile(await exportJsonText(context)));
+  await pressButton("Restore from backup");
+  await pressButton("Replace all data");
+  await pressButton("Turn on alerts");
+  await pressButton("Allow");
+  expect(device.reminders.getState().pending).toHaveLength(2);
 });
 
 test("an import stays disabled while a question is open", async () => {

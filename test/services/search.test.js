@@ -25,6 +25,7 @@ describe("text", () => {
     [{ name: "冷蔵庫" }, "蔵"],
     [{ name: "Children’s “big” desk" }, 'children\'s "big"'],
     [{ serialNumber: "SN-4471" }, "sn4471"],
+    [{ serialNumber: "SN4471AB" }, "4471-ab"],
     [{ location: "Garage", notes: "Blue handle" }, "handle garage"],
     [{ brand: "Norvik", model: "DW-6", store: "Harbour" }, "harbour dw6 norvik"],
   ])("%j is found by %p", async (fields, query) => {

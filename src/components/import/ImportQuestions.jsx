@@ -11,6 +11,7 @@ import { StatusBadge } from "../themed/StatusBadge";
 
 const ANSWERS_BY_QUESTION = {
   firstRow: ["headings", "item"],
+  captionRows: ["skip", "import"],
   dateOrder: ["dayFirst", "monthFirst"],
   decimalMark: [".", ","],
   priceBasis: ["each", "all"],

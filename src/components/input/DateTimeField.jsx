@@ -1,9 +1,11 @@
-import { StyleSheet, View } from "react-native";
+import { useImperativeHandle } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { i18n } from "@/constants/i18n";
 import { SPACING } from "@/constants/sizes";
 import { usePalette } from "@/contexts/AppearanceContext";
 import { useCalendar } from "@/contexts/CalendarContext";
 import { useDevice } from "@/contexts/DeviceContext";
+import { usePageScrollRef } from "@/contexts/PageScrollContext";
 import { useFormField } from "@/hooks/forms/useFormField";
 import { GlyphButton } from "../button/GlyphButton";
 import { FieldFrame } from "./FieldFrame";
@@ -23,7 +25,17 @@ export function DateTimeField({
   const { DateTimePicker } = useDevice();
   const { today } = useCalendar();
   const { colorScheme, accent } = usePalette();
-  const { value, error, setValue } = useFormField(name);
+  const { value, error, registerInput, setValue } = useFormField(name);
+  const scrollViewRef = usePageScrollRef();
+
+  // The form focuses its first invalid field. A picker takes no focus, so the page scrolls
+  // to its top, where every form has its dates.
+  useImperativeHandle(registerInput, () => ({
+    focus() {
+      Keyboard.dismiss();
+      scrollViewRef.current.scrollTo({ y: 0 });
+    },
+  }));
 
   function handleChange(newValue) {
     setValue(newValue);

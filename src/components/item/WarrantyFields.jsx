@@ -47,6 +47,7 @@ export function WarrantyFields() {
         isOptional
         name="purchaseDate"
         label={i18n.t("fields.purchaseDate")}
+        hint={linkedYears && purchaseDate.value === today && i18n.t("itemEdit.purchaseDateHint")}
         onChange={handlePurchaseDateChange}
       />
       <View>

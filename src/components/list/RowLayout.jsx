@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { MIN_ROW_HEIGHT, SPACING } from "@/constants/sizes";
-import { useRowTextStyle } from "@/hooks/useRowTextStyle";
+import { useRowTextStyle } from "@/hooks/useLargeText";
 import { Tappable } from "../button/Tappable";
 
 // The layout of every row: `leading`, the text in `children`, `accessory`, then `trailing`.

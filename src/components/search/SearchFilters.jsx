@@ -5,6 +5,7 @@ import { SPACING } from "@/constants/sizes";
 import { useCategoryGroupsQuery } from "@/hooks/queries/category/useCategoryQuery";
 import { useLocationsQuery } from "@/hooks/queries/search/useSearchQuery";
 import { updateSearch, useSearchStore } from "@/hooks/store/useSearchStore";
+import { useIsTextLarge } from "@/hooks/useLargeText";
 import { useOverlay } from "@/hooks/useOverlay";
 import { WARRANTY_STATUSES } from "@/rules/warranty";
 import { toggleValue } from "@/utils/arrays";
@@ -21,6 +22,8 @@ export function SearchFilters() {
   // The query is left out so that typing does not re-render the chips.
   const { categoryIds, warrantyStatuses, locationKey, hasDueMaintenance, isArchived } =
     useSearchStore(useShallow(({ query, ...filters }) => filters));
+  // With large text, wrapped chips would fill the screen, so they scroll instead.
+  const isTextLarge = useIsTextLarge();
   const categorySheet = useOverlay();
   const warrantySheet = useOverlay();
   const locationSheet = useOverlay();
@@ -34,7 +37,8 @@ export function SearchFilters() {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
-      contentContainerStyle={styles.chips}
+      scrollEnabled={isTextLarge}
+      contentContainerStyle={[styles.chips, !isTextLarge && styles.wrapped]}
     >
       <FilterChip
         isMultiple
@@ -78,5 +82,6 @@ export function SearchFilters() {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.page, paddingVertical: SPACING.xs },
+  wrapped: { width: "100%", flexWrap: "wrap" },
+  chips: { columnGap: SPACING.sm, paddingHorizontal: SPACING.page, paddingVertical: SPACING.xs },
 });

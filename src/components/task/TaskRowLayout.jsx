@@ -4,7 +4,7 @@ import { TASK_STATE_COLORS } from "@/constants/palette";
 import { MIN_ROW_HEIGHT, SPACING } from "@/constants/sizes";
 import { usePalette } from "@/contexts/AppearanceContext";
 import { useCalendar } from "@/contexts/CalendarContext";
-import { useRowTextStyle } from "@/hooks/useRowTextStyle";
+import { useRowTextStyle } from "@/hooks/useLargeText";
 import { getTaskState } from "@/rules/schedule";
 import { joinLabels } from "@/utils/labels";
 import { ChipButton } from "../button/ChipButton";

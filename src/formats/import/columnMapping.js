@@ -5,6 +5,8 @@ import { APPEND_TO_NOTES, IGNORE_COLUMN, SYNONYMS } from "./columnSynonyms";
 // Fields that several columns can fill at once.
 const REPEATABLE_FIELDS = new Set(["subLocation", APPEND_TO_NOTES, IGNORE_COLUMN]);
 
+const FORMAT_HINT_PATTERN =
+  /^(?:[dmy]+[-/.][dmy]+[-/.][dmy]+|optional|required|each|inc.* (?:tax|vat))$/i;
 const COMPUTED_FIELDS = ["warrantyStatus", IGNORE_COLUMN];
 
 // Every target that the user can assign to a column.
@@ -12,10 +14,12 @@ export const COLUMN_TARGETS = [
   ...new Set([APPEND_TO_NOTES, IGNORE_COLUMN, ...Object.keys(SYNONYMS)]),
 ].filter((field) => field !== "warrantyStatus");
 
+// Delimiters are kept, so that a line split on the wrong one does not match as a single heading.
 function normalizeHeading(heading) {
   return foldText(heading)
     .replace(/^hb\./, "")
-    .replace(/[^a-z0-9]/g, "");
+    .replace(/#$/, "no")
+    .replace(/[^a-z0-9,;|\t]|,$/g, "");
 }
 
 const MATCHES_BY_HEADING = new Map(
@@ -24,13 +28,14 @@ const MATCHES_BY_HEADING = new Map(
   ),
 );
 
-// Returns `{ field, rank }` or undefined. A trailing remark or currency code, as in "Cost (USD)" or
-// "Price EUR", is ignored unless the whole heading is a synonym.
+// Returns `{ field, rank }` or undefined. A suffix is ignored only if it gives a currency or a format,
+// because others change the meaning, as in "Warranty (start date)".
 export function matchHeading(heading) {
-  return (
-    MATCHES_BY_HEADING.get(normalizeHeading(heading)) ??
-    MATCHES_BY_HEADING.get(normalizeHeading(splitHeading(heading).stem))
-  );
+  const match = MATCHES_BY_HEADING.get(normalizeHeading(heading));
+  if (match) return match;
+  const { stem, suffix } = splitHeading(heading);
+  const isSuffixNeutral = findCurrencies(suffix).length > 0 || FORMAT_HINT_PATTERN.test(suffix);
+  return isSuffixNeutral ? MATCHES_BY_HEADING.get(normalizeHeading(stem)) : undefined;
 }
 
 // Splits "Cost (USD)" or "Cost in €" into `{ stem: "Cost", suffix }`.
@@ -39,7 +44,7 @@ export function splitHeading(heading) {
   if (bracketIndex >= 0) {
     const suffix = heading
       .slice(bracketIndex)
-      .replace(/[()[\]]/g, "")
+      .replace(/[([](?:in )?|[)\]]/gi, "")
       .trim();
     return { stem: heading.slice(0, bracketIndex), suffix };
   }

@@ -5,6 +5,7 @@ import { unescapeFormula } from "../csvFormulas";
 import { hasWorkbookSignature } from "../fileSignatures";
 import { decodeUtf8 } from "../utf8";
 import { matchHeading } from "./columnMapping";
+import { isRepeatedHeader } from "./rowKinds";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const SEPARATOR_LINE_PATTERN = /^"?sep=([,;\t|])"?[,;\t ]*\n/i;
@@ -22,6 +23,7 @@ function decodeText(bytes) {
   }
   // UTF-16 without a byte-order mark is valid UTF-8 with a NUL beside each character.
   if (text.includes("\0")) throw new AppError("csvNotUtf8");
+  if (/^\s*\{\s*"format"/.test(text)) throw new AppError("csvIsBackup");
   // papaparse merges rows when line endings are mixed.
   return text.replace(/\r\n?/g, "\n");
 }
@@ -49,11 +51,21 @@ function parseRows(text, delimiter, maxRows) {
   return rows;
 }
 
-// A header has a name column or at least two recognised columns. Other rows score 0.
+// A header starts with a name column or has at least two recognised columns. Other rows score 0.
 function scoreAsHeader({ cells }) {
   const fields = new Set(cells.map((cell) => matchHeading(cell)?.field).filter(Boolean));
-  if (fields.size < 2 && !fields.has("name")) return 0;
+  if (fields.size < 2 && matchHeading(cells.find(Boolean))?.field !== "name") return 0;
   return fields.size * MAX_IMPORT_COLUMNS + cells.filter(Boolean).length;
+}
+
+// Tests whether `row` consists of headings, including a name, that differ from those of `headerRow`.
+function isOtherHeader(row, headerRow) {
+  const cells = row.cells.filter(Boolean);
+  if (cells.length < 2 || !cells.every(matchHeading)) return false;
+  return (
+    cells.some((cell) => matchHeading(cell).field === "name") &&
+    !isRepeatedHeader(row, headerRow.cells)
+  );
 }
 
 // Without recognised headings, the best delimiter splits the most rows as it splits the first.
@@ -112,5 +124,7 @@ export function parseCsvTable(bytes) {
   if (allRows.some(({ cells }) => cells.findLastIndex(Boolean) >= MAX_IMPORT_COLUMNS)) {
     throw new AppError("csvTooManyColumns", { maxColumns: MAX_IMPORT_COLUMNS });
   }
+  const otherHeaderRow = rows.find((row) => isOtherHeader(row, headerRow));
+  if (otherHeaderRow) throw new AppError("csvSecondTable", { row: String(otherHeaderRow.number) });
   return { titleRows: allRows.slice(0, headerIndex), headerRow, rows, isHeaderRecognised };
 }

@@ -5,7 +5,7 @@ import { APPEND_TO_NOTES } from "./columnSynonyms";
 import { parseDateCell } from "./dateCells";
 import { parsePriceCell, parseQuantityCell } from "./priceCells";
 import { createRowReader, parseBooleanCell } from "./rowReader";
-import { readWarranty } from "./warrantyCells";
+import { isUnspecifiedWarranty, readWarranty, WARRANTY_TERM_FIELDS } from "./warrantyCells";
 
 // How many years ahead of today a two-digit year may lie.
 const PURCHASE_PIVOT_OFFSET = 10;
@@ -25,7 +25,10 @@ function readNotes(reader, row, { fields, headings }) {
     lines.push(`${i18n.t("fields.quantity")}: ${quantityCell}`);
   }
   row.cells.forEach((cell, index) => {
-    if (cell && fields[index] === APPEND_TO_NOTES) lines.push(`${headings[index]}: ${cell}`);
+    const isWarrantyRemark =
+      WARRANTY_TERM_FIELDS.includes(fields[index]) && isUnspecifiedWarranty(cell);
+    if (cell && (fields[index] === APPEND_TO_NOTES || isWarrantyRemark))
+      lines.push(`${headings[index]}: ${cell}`);
   });
   return lines.filter(Boolean).join("\n");
 }

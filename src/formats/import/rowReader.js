@@ -1,7 +1,7 @@
 import { i18n } from "@/constants/i18n";
 
 // Text that stands for "no value" in a date, price or warranty cell.
-const PLACEHOLDER_PATTERN = /^(?:[-–—]*|n\/?a|none|null)$/i;
+const PLACEHOLDER_PATTERN = /^(?:[-–—]*|n\/?a|none|null|unknown|\?)$/i;
 
 export function parseBooleanCell(cell) {
   if (/^(?:true|yes|y|x|1)$/i.test(cell)) return { value: true };

@@ -4,7 +4,7 @@ import { parseBooleanCell } from "./rowReader";
 const LIFETIME_PATTERN = /^(limited )?life ?(time)?( warranty)?$/i;
 const LENGTH_PART_PATTERN =
   /(\d{1,4}(?:[.,]\d{1,2})?)[ -]?(years?|yrs?|y|months?|mths?|mos?|m|weeks?|wks?|days?|d)\b/gi;
-const LENGTH_FILLER_PATTERN = /and|warranty|[\s,.+]/gi;
+const LENGTH_FILLER_PATTERN = /and|warranty|guarantee|[\s,.+]/gi;
 const LENGTHS_BY_INITIAL = {
   y: { months: 12, days: 0 },
   m: { months: 1, days: 0 },
@@ -12,6 +12,12 @@ const LENGTHS_BY_INITIAL = {
   d: { months: 0, days: 1 },
 };
 const UNITS_BY_FIELD = { warrantyYears: "years", warrantyMonths: "months", warrantyDays: "days" };
+
+export const WARRANTY_TERM_FIELDS = [
+  "warrantyEndDate",
+  "warrantyLength",
+  ...Object.keys(UNITS_BY_FIELD),
+];
 
 // Parses "2 years", "18mo" or "1 year and 6 months" to `{ months, days }`, or returns null.
 function parseLength(text) {
@@ -28,9 +34,14 @@ function parseLength(text) {
   return Number.isInteger(length.months) && Number.isInteger(length.days) ? length : null;
 }
 
-// Any warranty column may hold an end date, a length, "Lifetime" or "No".
+// "Yes" says that there is a warranty, but not when it ends.
+export function isUnspecifiedWarranty(cell) {
+  return /^(?:yes|y|true)$/i.test(cell);
+}
+
+// Any warranty column may hold an end date, a length, "Lifetime", "Yes" or "No".
 function parseWarrantyCell(cell, unit, parseEndDate) {
-  if (parseBooleanCell(cell).value === false) return { value: {} };
+  if (parseBooleanCell(cell).value === false || isUnspecifiedWarranty(cell)) return { value: {} };
   if (LIFETIME_PATTERN.test(cell)) return { value: { isLifetime: true } };
   const length = parseLength(cell) ?? (unit && parseLength(`${cell} ${unit}`));
   if (length) return { value: length };
@@ -43,11 +54,7 @@ function parseWarrantyCell(cell, unit, parseEndDate) {
 export function readWarranty(reader, purchaseDate, parseEndDate) {
   if (reader.readValue("lifetimeWarranty", parseBooleanCell)) return { lifetimeWarranty: true };
 
-  const [endDateTerms, lengthTerms, ...unitTerms] = [
-    "warrantyEndDate",
-    "warrantyLength",
-    ...Object.keys(UNITS_BY_FIELD),
-  ].map((field) => ({
+  const [endDateTerms, lengthTerms, ...unitTerms] = WARRANTY_TERM_FIELDS.map((field) => ({
     field,
     ...reader.readValue(field, (cell) =>
       parseWarrantyCell(cell, UNITS_BY_FIELD[field], parseEndDate),

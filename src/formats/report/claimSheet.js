@@ -36,7 +36,10 @@ function renderHistory({ records, tasks, costTotals, formatters }) {
     (record) => createMarkup`
       <tr>
         <td>${formatters.formatCalendarDate(record.completedOn)}</td>
-        <td>${getRecordTitle(record, tasks)}<div class="muted multiline">${record.notes}</div></td>
+        <td>
+          ${getRecordTitle(record, tasks, "claim.unnamedWork")}
+          <div class="muted multiline">${record.notes}</div>
+        </td>
         <td class="amount">
           ${record.currency && formatters.formatMoney(record.costMinor, record.currency)}
         </td>

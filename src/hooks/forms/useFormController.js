@@ -9,8 +9,13 @@ import { useOverlay } from "../useOverlay";
 
 // The behaviour that all forms share: submitting once, showing errors, and confirming a discard.
 // `saveValues(values)` calls a service, which validates. `mapFieldError(error, values)` adapts
-// an error whose field has another name in the form.
-export function useFormController({ defaultValues, saveValues, mapFieldError = (error) => error }) {
+// an error whose field has another name in the form. `leaveScreen(result)` replaces going back.
+export function useFormController({
+  defaultValues,
+  saveValues,
+  mapFieldError = (error) => error,
+  leaveScreen,
+}) {
   const navigation = useNavigation();
   const { haptics } = useDevice();
   const form = useForm({ defaultValues });
@@ -25,9 +30,10 @@ export function useFormController({ defaultValues, saveValues, mapFieldError = (
     else discardDialog.openOverlay(data.action);
   });
 
-  function closeForm() {
+  function closeForm(result) {
     isClosingRef.current = true;
-    navigation.goBack();
+    if (leaveScreen) leaveScreen(result);
+    else navigation.goBack();
   }
 
   function showFailure(error, values) {

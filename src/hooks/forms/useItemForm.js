@@ -1,5 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useSaveItemMutation } from "../queries/item/useItemMutation";
+import { pickChangedFields } from "./changedFields";
 import { useFormController } from "./useFormController";
 import { useMoneyValues } from "./useMoneyValues";
 
@@ -21,6 +23,7 @@ const BLANK_VALUES = {
 
 // Drives the item form: blank without `item`, editing it, or with `isDuplicate` creating a copy.
 export function useItemForm(item, isDuplicate) {
+  const navigation = useNavigation();
   const money = useMoneyValues("priceMinor");
   const saveMutation = useSaveItemMutation();
   const [lastSavedItem, setLastSavedItem] = useState(null);
@@ -33,30 +36,46 @@ export function useItemForm(item, isDuplicate) {
     return { ...Object.fromEntries(entries), ...money.toFormValues(source) };
   }
 
+  const defaultValues = toFormValues(isDuplicate ? { ...item, serialNumber: "" } : item);
+
   function saveValues(values) {
+    const input = money.toServiceInput(values);
     // After "Save and add another" the form no longer refers to `item`.
-    const itemId = lastSavedItem ? undefined : item?.id;
-    const target = isDuplicate ? { sourceItemId: itemId } : { id: itemId };
-    return saveMutation.mutateAsync({ ...money.toServiceInput(values), ...target });
+    if (!item || lastSavedItem) return saveMutation.mutateAsync(input);
+    if (isDuplicate) return saveMutation.mutateAsync({ ...input, sourceItemId: item.id });
+    const changes = pickChangedFields(input, money.toServiceInput(defaultValues));
+    // An item without a price has no stored currency, so a new price always brings its own.
+    if ("priceMinor" in changes) changes.currency = input.currency;
+    return saveMutation.mutateAsync({ ...changes, id: item.id });
   }
 
   const controller = useFormController({
-    defaultValues: toFormValues(isDuplicate ? { ...item, serialNumber: "" } : item),
+    defaultValues,
     saveValues,
     mapFieldError: money.mapFieldError,
+    // The detail screen underneath switches from the original to the copy.
+    leaveScreen: isDuplicate
+      ? ({ id }) => navigation.popTo("ItemDetail", { itemId: id })
+      : undefined,
   });
+  const { form } = controller;
+  const isBetweenEntries = lastSavedItem !== null && !form.formState.isDirty;
 
   function saveAndAddAnother() {
+    // The second tap of a double tap.
+    if (isBetweenEntries) return;
+    const submittedName = form.getValues("name");
     controller.submitForm((savedItem) => {
       const { categoryId, location } = savedItem;
-      const currency = controller.form.getValues("currency");
-      controller.form.reset(toFormValues({ categoryId, location, currency }), {
-        keepFieldsRef: true,
-      });
-      controller.form.setFocus("name");
+      // Characters typed while the save ran belong to the next name.
+      const name = form.getValues("name").slice(submittedName.length);
+      const currency = form.getValues("currency");
+      form.reset(toFormValues({ categoryId, location, currency }), { keepFieldsRef: true });
+      form.setValue("name", name, { shouldDirty: true });
+      form.setFocus("name");
       setLastSavedItem(savedItem);
     });
   }
 
-  return { controller, lastSavedItem, saveAndAddAnother };
+  return { controller, lastSavedItem, isBetweenEntries, saveAndAddAnother };
 }

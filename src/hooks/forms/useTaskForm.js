@@ -4,6 +4,7 @@ import { getInterval, getMaxIntervalCount, toIntervalFields } from "@/rules/inte
 import { parseIntegerText } from "@/utils/numbers";
 import { useAlertStatus } from "../queries/alert/useAlertQuery";
 import { useSaveTaskMutation } from "../queries/task/useTaskMutation";
+import { pickChangedFields } from "./changedFields";
 import { useFormController } from "./useFormController";
 
 // Converts the form's values to the input of saveTask.
@@ -30,18 +31,21 @@ export function useTaskForm({ item, task }) {
   const saveMutation = useSaveTaskMutation();
   const { count, unit } = getInterval(task ?? {});
 
-  return useFormController({
-    defaultValues: {
-      title: task?.title ?? "",
-      intervalText: String(count ?? ""),
-      intervalUnit: unit,
-      isFixedSchedule: Boolean(task?.anchorDate),
-      nextDueDate: task ? task.nextDueDate : today,
-      reminderEnabled: task?.reminderEnabled ?? alertStatus?.permission === "granted",
-      reminderTime: task?.reminderTime ?? DEFAULT_REMINDER_TIME,
-    },
-    saveValues: (values) =>
-      saveMutation.mutateAsync({ ...toTaskInput(values), id: task?.id, itemId: item.id }),
-    mapFieldError,
-  });
+  const defaultValues = {
+    title: task?.title ?? "",
+    intervalText: String(count ?? ""),
+    intervalUnit: unit,
+    isFixedSchedule: Boolean(task?.anchorDate),
+    nextDueDate: task ? task.nextDueDate : today,
+    reminderEnabled: task?.reminderEnabled ?? alertStatus?.permission === "granted",
+    reminderTime: task?.reminderTime ?? DEFAULT_REMINDER_TIME,
+  };
+
+  function saveValues(values) {
+    const input = toTaskInput(values);
+    const changes = task ? pickChangedFields(input, toTaskInput(defaultValues)) : input;
+    return saveMutation.mutateAsync({ ...changes, id: task?.id, itemId: item.id });
+  }
+
+  return useFormController({ defaultValues, saveValues, mapFieldError });
 }

@@ -13,7 +13,10 @@ import { useItemSnapshotQuery } from "@/hooks/queries/item/useItemQuery";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 function ItemForm({ title, item, isDuplicate }) {
-  const { controller, lastSavedItem, saveAndAddAnother } = useItemForm(item, isDuplicate);
+  const { controller, lastSavedItem, isBetweenEntries, saveAndAddAnother } = useItemForm(
+    item,
+    isDuplicate,
+  );
   const savedText = lastSavedItem && i18n.t("itemEdit.savedHint", { name: lastSavedItem.name });
   useAnnouncement(savedText);
 
@@ -27,7 +30,7 @@ function ItemForm({ title, item, isDuplicate }) {
   return (
     <FormPage
       title={title}
-      closeLabel={i18n.t(lastSavedItem ? "common.done" : "common.cancel")}
+      closeLabel={i18n.t(isBetweenEntries ? "common.done" : "common.cancel")}
       controller={controller}
       footer={
         (!item || isDuplicate) && (

@@ -10,6 +10,7 @@ import { i18n } from "@/constants/i18n";
 import { SPACING } from "@/constants/sizes";
 import { useDevice } from "@/contexts/DeviceContext";
 import { useFormatters } from "@/contexts/ServicesContext";
+import { useAlertStatus } from "@/hooks/queries/alert/useAlertQuery";
 import { useRestoreBackupMutation } from "@/hooks/queries/backup/useBackupMutation";
 import { useRestorePreviewQuery } from "@/hooks/queries/backup/useBackupQuery";
 import { useScreenLinks } from "@/hooks/useScreenLinks";
@@ -18,8 +19,14 @@ function RestorePreview({ fileName, preview }) {
   const { backup, currentCounts, restoredCounts, missingFileCount, removedFileCount } = preview;
   const { clock } = useDevice();
   const { formatLocalTime } = useFormatters();
-  const { returnToItems } = useScreenLinks();
-  const mutation = useRestoreBackupMutation();
+  const { returnToItems, openPermissionExplainer } = useScreenLinks();
+  // On a new phone the restored reminders cannot fire until permission is requested.
+  const isPermissionUnknown = useAlertStatus()?.permission === "unknown";
+  const offerAction = {
+    label: i18n.t("permission.notices.unknown.action"),
+    onPress: openPermissionExplainer,
+  };
+  const mutation = useRestoreBackupMutation(isPermissionUnknown ? offerAction : undefined);
   const exportTime = formatLocalTime(clock.getLocalTime(new Date(backup.exportedAt)));
   const warnings = [
     currentCounts.items > 0 && i18n.t("restore.replaceWarning"),

@@ -15,12 +15,13 @@ export function useExportBackupMutation() {
   );
 }
 
-export function useRestoreBackupMutation() {
+// `messageAction` is an optional button on the confirmation.
+export function useRestoreBackupMutation(messageAction) {
   const { showMessage } = useMessages();
   return useProgressMutation(i18n.t("progress.restoring"), restoreBackup, {
     onSuccess() {
       resetSearch();
-      showMessage(i18n.t("restore.confirmation"));
+      showMessage(i18n.t("restore.confirmation"), messageAction);
     },
   });
 }

@@ -4,13 +4,7 @@ import { deleteItem, saveItem, setItemArchived } from "@/services/itemService";
 import { useActionMutation, useFormMutation } from "../useServiceMutation";
 
 export function useSaveItemMutation() {
-  const { showMessage } = useMessages();
-  return useFormMutation(saveItem, {
-    // Saving a duplicate returns to the original's screen, where the new item is not visible.
-    onSuccess({ name }, { sourceItemId }) {
-      if (sourceItemId) showMessage(i18n.t("itemEdit.duplicateAdded", { name }));
-    },
-  });
+  return useFormMutation(saveItem);
 }
 
 export function useArchiveItemMutation() {
