@@ -72,6 +72,7 @@
 /* Paper caps its inputs and their labels at 1.5 times their size. */
 .large-text div:has(> [data-testid="text-input-outlined"]) [dir="auto"] {
   font-size: 24px !important;
+  line-height: 29px !important;
   zoom: 1 !important;
 }
 .large-text [aria-level] {

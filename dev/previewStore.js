@@ -12,6 +12,7 @@ export const usePreviewStore = create(() => ({
   isPanelOpen: false,
   isCameraAllowed: true,
   isTextLarge: false,
+  isAppStarted: false,
   isLoadingData: false,
 }));
 

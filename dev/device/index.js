@@ -39,6 +39,7 @@ function createBrowserSystem() {
     appVersion: appConfig.expo.version,
     // Browsers announce the "alert" and "status" roles themselves.
     announceText: () => {},
+    hideSplashScreen: () => usePreviewStore.setState({ isAppStarted: true }),
     openSettings: () => usePreviewStore.setState({ isPanelOpen: true }),
     setAppearance(appearance) {
       document.documentElement.style.colorScheme = appearance === "system" ? "" : appearance;

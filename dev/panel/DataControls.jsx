@@ -8,6 +8,9 @@ const DATASET_LABELS = { household: "Load sample household", generated: "Load 5,
 // Replaces the preview's data with a dataset, after asking if there is data already.
 export function DataControls({ device }) {
   const [pendingLoad, setPendingLoad] = useState(null);
+  // Until the app has started, it may still be migrating the database.
+  const isAppStarted = usePreviewStore((state) => state.isAppStarted);
+  if (!isAppStarted) return null;
 
   // The app is unmounted meanwhile, because its queue does not serialize this second context.
   async function replaceData({ context, datasetName }) {

@@ -3,8 +3,8 @@ import { useEffect, useState } from "react";
 import { useServiceContext } from "@/contexts/ServicesContext";
 import { useLiveDataRefresh } from "./queries/useServiceMutation";
 
-// Returns today's date. At midnight and on return to the foreground it also reconciles
-// alerts, which re-reads the notification permission, and refreshes the screens.
+// Returns today's date. At midnight, after an alert fires and on return to the foreground, it also
+// reconciles alerts, which re-reads the notification permission, and refreshes the screens.
 export function useToday() {
   const context = useServiceContext();
   const refreshLiveData = useLiveDataRefresh();
@@ -22,12 +22,23 @@ export function useToday() {
     }
 
     // Checking at each minute boundary also catches a changed clock or time zone.
-    function checkDate() {
-      if (context.getToday() !== knownDate) refreshApp();
-      timeoutId = setTimeout(checkDate, millisecondsInMinute - (Date.now() % millisecondsInMinute));
+    function scheduleClockCheck() {
+      timeoutId = setTimeout(
+        checkClock,
+        millisecondsInMinute - (Date.now() % millisecondsInMinute),
+      );
     }
 
-    checkDate();
+    async function checkClock() {
+      scheduleClockCheck();
+      const { firstFireAt } = await context.alerts.getAlertStatus();
+      // The comparison is strict, so an alert is not cancelled in the minute of its delivery.
+      const hasAlertFired =
+        Boolean(firstFireAt) && firstFireAt < context.device.clock.getLocalTime();
+      if (hasAlertFired || context.getToday() !== knownDate) refreshApp();
+    }
+
+    scheduleClockCheck();
     const unsubscribe = context.device.system.onForeground(refreshApp);
     return () => {
       clearTimeout(timeoutId);

@@ -89,6 +89,7 @@ export function createAlertReconciler({ connection, device, formatters }) {
       const plan =
         status.permission === "granted" ? planAlerts({ ...inputs, now, formatters }) : [];
       status.overflowAt = plan.find(({ id }) => id === OVERFLOW_ALERT_ID)?.fireAt;
+      status.firstFireAt = plan.at(0)?.fireAt;
       status.lastFireAt = plan.at(-1)?.fireAt;
       Object.assign(status, await applyPlan(reminders, plan));
       for (const itemId of pendingDismissals) {

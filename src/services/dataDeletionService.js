@@ -4,7 +4,7 @@ import { updatePreferences } from "@/repositories/settingsRepository";
 import { deleteUnusedFiles } from "./fileStorageService";
 
 // Deletes every record, file and alert and resets the settings. Once the transaction has committed
-// it does not reject: `isComplete` is false if files or alerts remain for the next launch to remove.
+// it does not reject: `isComplete` is false if some files or alerts remain.
 export async function deleteAllData(context) {
   await context.commitChanges(async (db) => {
     await deleteAllEntities(db);

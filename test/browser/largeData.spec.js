@@ -5,6 +5,12 @@ import { addItem, addTask, pickBackup } from "./steps";
 
 const MAX_MOUNTED_ROWS = 100;
 
+async function startRestore(app, itemCount) {
+  const buffer = Buffer.from(JSON.stringify(generateBackup({ itemCount, today: TODAY })));
+  await pickBackup(app, { name: "large.json", buffer });
+  await app.pressButton("Replace all data");
+}
+
 // Returns the accessible name of the row in the middle of the phone.
 function getCentralRowName(app) {
   return app.phone.evaluate((phone) => {
@@ -34,6 +40,25 @@ test("with 5,000 items, the list keeps its position after a visit to an item", a
   expect(await app.getButton(/warranty: /).count()).toBeLessThan(MAX_MOUNTED_ROWS);
 });
 
+test("collapsing a category beyond the first page keeps its header in place", async ({
+  app,
+  page,
+}) => {
+  await startRestore(app, 400);
+  await expect(app.getText("Backup restored")).toBeVisible();
+  const header = app.getButton(/^Heating, /);
+  await app.phone.hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(header).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+
+  await header.click();
+  await expect(app.getButton(/^Kitchen, /)).toBeAttached();
+  await expect(header).toHaveAttribute("aria-expanded", "false");
+  await expect(header).toBeInViewport();
+});
+
 test("closing the page during a large restore keeps the old data and alerts", async ({
   app,
   page,
@@ -41,9 +66,7 @@ test("closing the page during a large restore keeps the old data and alerts", as
   await app.setPermission("granted");
   await addItem(app, { name: "Dishwasher" });
   await addTask(app, "Dishwasher", "2026-11-20");
-  const buffer = Buffer.from(JSON.stringify(generateBackup({ itemCount: 20_000, today: TODAY })));
-  await pickBackup(app, { name: "large.json", buffer });
-  await app.pressButton("Replace all data");
+  await startRestore(app, 20_000);
 
   // At 20%, the transaction has written several megabytes of rows.
   await page.waitForFunction(

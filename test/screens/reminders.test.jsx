@@ -88,6 +88,16 @@ test("alerts are scheduled when the app returns with permission granted", async 
   expect(getReminderState().pending).toHaveLength(1);
 });
 
+test("later alerts are scheduled when earlier ones fire while the app is open", async () => {
+  const { itemId } = await addTask(context, { nextDueDate: "2027-01-01" });
+  for (let count = 0; count < 61; count += 1)
+    await addTask(context, { itemId, nextDueDate: "2026-11-10" });
+  await renderApp(context);
+  context.device.clock.setLocalTime("2026-11-10T09:01");
+  await runAndSettle(() => jest.advanceTimersByTime(60_000));
+  expect(getReminderState().pending).toMatchObject([{ fireAt: "2027-01-01T09:00" }]);
+});
+
 test("a scheduling failure is shown and does not fail the save", async () => {
   jest.spyOn(context.device.reminders, "schedule").mockRejectedValue(new Error("Injected failure"));
   await switchOnNewReminder("granted");

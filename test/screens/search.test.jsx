@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { resetSearch } from "@/hooks/store/useSearchStore";
 import { createScreenContext, renderApp } from "../support/renderApp";
 import {
   fillField,
@@ -15,7 +14,7 @@ jest.useFakeTimers();
 let context;
 beforeEach(async () => {
   context = await createScreenContext();
-  resetSearch();
+
   await addItem(context, { serialNumber: "SN-4471", location: "Kitchen" });
   await addItem(context, { name: "Drill", location: "Garage" });
   await renderApp(context);

@@ -1,6 +1,7 @@
 import { render } from "@testing-library/react-native";
 import { TextInput, View } from "react-native";
 import { App } from "@/App";
+import { resetScreenState } from "@/hooks/store/resetScreenState";
 import { runAndSettle } from "./screenActions";
 import { createTestContext } from "./testContext";
 
@@ -44,6 +45,7 @@ export async function createScreenContext(deviceOptions) {
 
 export async function renderApp(context) {
   await context.alerts.getAlertStatus();
+  resetScreenState();
   render(<App device={context.device} />);
   await runAndSettle();
 }

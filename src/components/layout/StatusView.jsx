@@ -1,10 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { ICON_SIZE, SPACING } from "@/constants/sizes";
+import { ActionButton } from "../button/ActionButton";
 import { AppIcon } from "../themed/AppIcon";
 import { AppText } from "../themed/AppText";
+import { ScrollPage } from "./ScrollPage";
 
-// The centred content of an empty or failed screen. `children` are its buttons.
-export function StatusView({ icon, title, text, role, children }) {
+// The centred content of an empty or failed screen. `action` holds the props of its optional button.
+export function StatusView({ icon, title, text, role, action }) {
   return (
     <View style={styles.container}>
       <AppIcon name={icon} color="divider" size={ICON_SIZE.illustration} />
@@ -18,8 +20,16 @@ export function StatusView({ icon, title, text, role, children }) {
           </AppText>
         ) : null}
       </View>
-      <View style={styles.actions}>{children}</View>
+      {action && <ActionButton {...action} style={styles.action} />}
     </View>
+  );
+}
+
+export function StatusPage(statusProps) {
+  return (
+    <ScrollPage>
+      <StatusView {...statusProps} />
+    </ScrollPage>
   );
 }
 
@@ -33,5 +43,5 @@ const styles = StyleSheet.create({
   },
   message: { alignSelf: "stretch", gap: SPACING.sm },
   centered: { textAlign: "center" },
-  actions: { maxWidth: "100%", gap: SPACING.sm, marginTop: SPACING.sm },
+  action: { maxWidth: "100%", marginTop: SPACING.sm },
 });

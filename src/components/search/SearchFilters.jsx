@@ -58,11 +58,6 @@ export function SearchFilters() {
           updateSearch({ warrantyStatuses: toggleValue(warrantyStatuses, status) })
         }
       />
-      <ToggleChip
-        label={i18n.t("search.hasDueMaintenance")}
-        isChecked={hasDueMaintenance}
-        onPress={() => updateSearch({ hasDueMaintenance: !hasDueMaintenance })}
-      />
       <FilterChip
         overlay={locationSheet}
         title={i18n.t("fields.location")}
@@ -70,6 +65,11 @@ export function SearchFilters() {
         selectedValues={[locationKey]}
         isActive={locationKey !== null}
         onSelect={(key) => updateSearch({ locationKey: key })}
+      />
+      <ToggleChip
+        label={i18n.t("search.hasDueMaintenance")}
+        isChecked={hasDueMaintenance}
+        onPress={() => updateSearch({ hasDueMaintenance: !hasDueMaintenance })}
       />
       <ToggleChip
         label={i18n.t("search.archived")}

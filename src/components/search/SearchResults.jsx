@@ -4,7 +4,6 @@ import { useSearchPagesQuery } from "@/hooks/queries/search/useSearchQuery";
 import { resetSearch, useSearchStore } from "@/hooks/store/useSearchStore";
 import { useScreenLinks } from "@/hooks/useScreenLinks";
 import { findSecondaryMatches } from "@/rules/search";
-import { ActionButton } from "../button/ActionButton";
 import { ItemRow } from "../item/ItemRow";
 import { QueryFallback } from "../layout/QueryFallback";
 import { StatusView } from "../layout/StatusView";
@@ -26,13 +25,8 @@ function NoMatchesView() {
       icon="magnify"
       title={i18n.t("search.emptyTitle")}
       text={i18n.t("search.emptyText")}
-    >
-      <ActionButton
-        variant="secondary"
-        label={i18n.t("search.clearFilters")}
-        onPress={resetSearch}
-      />
-    </StatusView>
+      action={{ variant: "secondary", label: i18n.t("search.clearFilters"), onPress: resetSearch }}
+    />
   );
 }
 

@@ -1,7 +1,6 @@
 import { useLayoutEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AttachmentSection } from "@/components/attachment/AttachmentSection";
-import { ActionButton } from "@/components/button/ActionButton";
 import { BarButton } from "@/components/button/BarButton";
 import { DeleteButton } from "@/components/button/DeleteButton";
 import { GlyphButton } from "@/components/button/GlyphButton";
@@ -13,7 +12,7 @@ import { ItemSummary } from "@/components/item/ItemSummary";
 import { WarrantyCard } from "@/components/item/WarrantyCard";
 import { QueryFallback } from "@/components/layout/QueryFallback";
 import { ScrollPage } from "@/components/layout/ScrollPage";
-import { StatusView } from "@/components/layout/StatusView";
+import { StatusPage } from "@/components/layout/StatusView";
 import { TaskSection } from "@/components/task/TaskSection";
 import { i18n } from "@/constants/i18n";
 import { SPACING } from "@/constants/sizes";
@@ -53,15 +52,12 @@ export function ItemDetailScreen({ navigation, route }) {
   if (!query.isSuccess) return <QueryFallback query={query} />;
   if (!hasItem) {
     return (
-      <ScrollPage>
-        <StatusView
-          icon="package-variant-remove"
-          title={i18n.t("itemDetail.missingTitle")}
-          text={i18n.t("itemDetail.missingText")}
-        >
-          <ActionButton label={i18n.t("common.done")} onPress={navigation.goBack} />
-        </StatusView>
-      </ScrollPage>
+      <StatusPage
+        icon="package-variant-remove"
+        title={i18n.t("itemDetail.missingTitle")}
+        text={i18n.t("itemDetail.missingText")}
+        action={{ label: i18n.t("common.done"), onPress: navigation.goBack }}
+      />
     );
   }
 

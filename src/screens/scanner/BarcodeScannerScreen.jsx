@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { ActionButton } from "@/components/button/ActionButton";
 import { ModalPage } from "@/components/layout/ModalPage";
 import { ScrollPage } from "@/components/layout/ScrollPage";
-import { StatusView } from "@/components/layout/StatusView";
+import { StatusPage } from "@/components/layout/StatusView";
 import { Viewfinder } from "@/components/scanner/Viewfinder";
 import { AppText } from "@/components/themed/AppText";
 import { i18n } from "@/constants/i18n";
@@ -65,15 +65,12 @@ export function BarcodeScannerScreen({ navigation }) {
     <ModalPage title={i18n.t("scanner.title")}>
       {isCameraGranted && <ScannerContent onAccept={acceptCode} />}
       {isCameraGranted === false && (
-        <ScrollPage>
-          <StatusView
-            icon="camera-off-outline"
-            title={i18n.t("camera.deniedTitle")}
-            text={i18n.t("camera.deniedText")}
-          >
-            <ActionButton label={i18n.t("common.openSettings")} onPress={system.openSettings} />
-          </StatusView>
-        </ScrollPage>
+        <StatusPage
+          icon="camera-off-outline"
+          title={i18n.t("camera.deniedTitle")}
+          text={i18n.t("camera.deniedText")}
+          action={{ label: i18n.t("common.openSettings"), onPress: system.openSettings }}
+        />
       )}
     </ModalPage>
   );

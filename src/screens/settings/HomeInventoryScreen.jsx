@@ -6,7 +6,7 @@ import { SegmentedControl } from "@/components/input/SegmentedControl";
 import { InventoryBars } from "@/components/inventory/InventoryBars";
 import { QueryFallback } from "@/components/layout/QueryFallback";
 import { ScrollPage } from "@/components/layout/ScrollPage";
-import { StatusView } from "@/components/layout/StatusView";
+import { StatusPage } from "@/components/layout/StatusView";
 import { AppText } from "@/components/themed/AppText";
 import { i18n } from "@/constants/i18n";
 import { SPACING } from "@/constants/sizes";
@@ -30,19 +30,16 @@ export function HomeInventoryScreen({ navigation }) {
   const { itemCount, unpricedCount, totals, groups } = query.data;
   if (itemCount === 0) {
     return (
-      <ScrollPage>
-        <StatusView
-          icon="chart-box-outline"
-          title={i18n.t("inventory.emptyTitle")}
-          text={i18n.t("inventory.emptyText")}
-        >
-          <ActionButton
-            icon="plus"
-            label={i18n.t("items.add")}
-            onPress={() => navigation.navigate("ItemEdit", {})}
-          />
-        </StatusView>
-      </ScrollPage>
+      <StatusPage
+        icon="chart-box-outline"
+        title={i18n.t("inventory.emptyTitle")}
+        text={i18n.t("inventory.emptyText")}
+        action={{
+          icon: "plus",
+          label: i18n.t("items.add"),
+          onPress: () => navigation.navigate("ItemEdit", {}),
+        }}
+      />
     );
   }
 

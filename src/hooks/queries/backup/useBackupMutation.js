@@ -2,7 +2,7 @@ import { i18n } from "@/constants/i18n";
 import { useMessages } from "@/contexts/MessageContext";
 import { exportArchiveBackup, exportJsonBackup } from "@/services/backupService";
 import { restoreBackup } from "@/services/restoreService";
-import { resetSearch } from "../../store/useSearchStore";
+import { resetScreenState } from "../../store/resetScreenState";
 import { useProgressMutation, useShareMutation } from "../useServiceMutation";
 
 export function useExportBackupMutation() {
@@ -20,7 +20,7 @@ export function useRestoreBackupMutation(messageAction) {
   const { showMessage } = useMessages();
   return useProgressMutation(i18n.t("progress.restoring"), restoreBackup, {
     onSuccess() {
-      resetSearch();
+      resetScreenState();
       showMessage(i18n.t("restore.confirmation"), messageAction);
     },
   });

@@ -4,7 +4,7 @@ import { useMessages } from "@/contexts/MessageContext";
 import { AppError } from "@/errors/AppError";
 import { deleteAllData } from "@/services/dataDeletionService";
 import { savePreferences } from "@/services/preferencesService";
-import { resetSearch } from "../../store/useSearchStore";
+import { resetScreenState } from "../../store/resetScreenState";
 import { QUERY_KEYS } from "../queryKeys";
 import { useActionMutation, useFormMutation } from "../useServiceMutation";
 
@@ -27,7 +27,7 @@ export function useDeleteAllDataMutation() {
   const { showMessage, showError } = useMessages();
   return useActionMutation(deleteAllData, {
     onSuccess({ isComplete }) {
-      resetSearch();
+      resetScreenState();
       if (isComplete) showMessage(i18n.t("deleteAll.confirmation"));
       else showError(new AppError("cleanupIncomplete"));
     },
