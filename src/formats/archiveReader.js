@@ -3,6 +3,8 @@ import { unzipRaw } from "unzipit";
 import { AppError } from "@/errors/AppError";
 import { BACKUP_ENTRY_NAME } from "./backup";
 
+const STORED_METHOD = 0;
+const EMPTY_DEFLATE_STREAM = Uint8Array.of(3, 0);
 // Matches absolute paths, drive letters and ".." segments.
 const ESCAPING_PATH_PATTERN = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i;
 
@@ -19,7 +21,7 @@ function findRootPrefix(entries) {
 
 // Opens a ZIP backup of `byteSize` bytes for random access through `readBytes(offset, length)`.
 export async function openArchive(byteSize, readBytes) {
-  let currentEntrySize = 0;
+  let compressedBytes = null;
   const reader = {
     getLength: async () => byteSize,
     async read(offset, length) {
@@ -28,14 +30,19 @@ export async function openArchive(byteSize, readBytes) {
       }
       return readBytes(offset, length);
     },
-    // unzipit reads compressed entries through this method. Its inflater never terminates on a
-    // corrupt stream, so fflate's inflater, which throws, checks the stream first.
+    // unzipit fetches compressed entries through this method. Its inflater hangs on a corrupt
+    // stream, so it is given an empty one, and fflate, which throws instead, inflates the real bytes.
     async sliceAsBlob(offset, length) {
-      const compressedBytes = await reader.read(offset, length);
-      inflateSync(compressedBytes, { out: new Uint8Array(currentEntrySize) });
-      return compressedBytes;
+      compressedBytes = await reader.read(offset, length);
+      return EMPTY_DEFLATE_STREAM;
     },
   };
+
+  async function extractEntry(entry) {
+    const bytes = new Uint8Array(await entry.arrayBuffer());
+    if (entry.compressionMethod === STORED_METHOD) return bytes;
+    return inflateSync(compressedBytes, { out: bytes });
+  }
 
   const { entries } = await unzipRaw(reader).catch(throwArchiveError);
   if (entries.some(({ name }) => ESCAPING_PATH_PATTERN.test(name)))
@@ -49,9 +56,8 @@ export async function openArchive(byteSize, readBytes) {
 
     async readEntry(name, maxBytes) {
       const entry = entriesByName.get(rootPrefix + name);
-      if (!entry || entry.size > maxBytes || entry.compressedSize === 0) throwArchiveError();
-      currentEntrySize = entry.size;
-      return new Uint8Array(await entry.arrayBuffer().catch(throwArchiveError));
+      if (!entry || entry.size > maxBytes) throwArchiveError();
+      return extractEntry(entry).catch(throwArchiveError);
     },
   };
 }
