@@ -34,6 +34,11 @@
   visibility: hidden;
 }
 
+/* On iOS a scroll view also scrolls sideways when its content is wider, as a magnified image is. */
+.phone div:has(> div > [data-expoimage]:only-child) {
+  overflow-x: auto;
+}
+
 .phone input:focus,
 .phone textarea:focus {
   outline: none;
