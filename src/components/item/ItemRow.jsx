@@ -1,17 +1,17 @@
-import { memo } from "react";
 import { i18n } from "@/constants/i18n";
 import { WARRANTY_STATUS_COLORS } from "@/constants/palette";
 import { useCalendar } from "@/contexts/CalendarContext";
 import { getWarrantyStatus } from "@/rules/warranty";
 import { joinLabels } from "@/utils/labels";
 import { CardSegment } from "../list/CardSegment";
+import { memoizeRow } from "../list/memoizeRow";
 import { RowLayout } from "../list/RowLayout";
 import { AppText } from "../themed/AppText";
 import { StatusBadge } from "../themed/StatusBadge";
 import { ItemTile } from "./ItemTile";
 
 // An item in a list. `detailText` adds a line below the location. `onOpen` receives the item's id.
-export const ItemRow = memo(function ItemRow({
+export const ItemRow = memoizeRow(function ItemRow({
   item,
   detailText,
   detailColor = "accent",

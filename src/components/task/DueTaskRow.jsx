@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { ICON_SIZE, RADIUS } from "@/constants/sizes";
@@ -6,11 +6,12 @@ import { usePalette } from "@/contexts/AppearanceContext";
 import { useCalendar } from "@/contexts/CalendarContext";
 import { getRelativeDueLabel, joinLabels } from "@/utils/labels";
 import { CardSegment } from "../list/CardSegment";
+import { memoizeRow } from "../list/memoizeRow";
 import { AppIcon } from "../themed/AppIcon";
 import { TaskRowLayout } from "./TaskRowLayout";
 
 // A task on the Due tab. A swipe in either direction calls `onComplete`.
-export const DueTaskRow = memo(function DueTaskRow({
+export const DueTaskRow = memoizeRow(function DueTaskRow({
   task,
   isFirst,
   isLast,
