@@ -16,6 +16,8 @@ module.exports = {
   preset: "jest-expo/ios",
   roots: ["<rootDir>/test", "<rootDir>/src"],
   testMatch: ["**/*.test.js?(x)"],
+  // The default leaves one core idle, which doubles the run time on two cores.
+  maxWorkers: "100%",
   testTimeout: 60_000,
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/mockLibraries.js"],
   setupFilesAfterEnv: ["<rootDir>/test/support/setupTests.js"],

@@ -5,13 +5,13 @@ import { addCalendarDays } from "@/rules/calendar";
 import { isReservedCategoryName } from "@/rules/categories";
 import { foldCase } from "@/rules/textFolding";
 import { createProgressTracker, splitIntoBatches } from "@/utils/jobs";
+import { truncateText } from "@/utils/labels";
 import { backupEnvelopeSchema, ENTITY_SCHEMAS } from "./backupSchemas";
 import { preferencesSchema } from "./settingsValidation";
 import { checkInput } from "./validate";
 
 const TIME_ZONE_TOLERANCE_DAYS = 2;
 const ENTITIES_PER_BATCH = 500;
-const MAX_LABEL_LENGTH = 40;
 const FOREIGN_KEYS = Object.entries({ categoryId: "categories", itemId: "items", taskId: "tasks" });
 
 // Returns the latest purchase or completion date that a backup may hold. The tolerance exists because
@@ -29,7 +29,7 @@ function describeEntity(tableName, index, entity) {
   const subject = i18n.t(`restore.subjects.${tableName}`, { number: index + 1 });
   const label = entity?.name ?? entity?.title ?? entity?.id;
   return typeof label === "string" && label.trim()
-    ? `${subject} (“${label.slice(0, MAX_LABEL_LENGTH)}”)`
+    ? `${subject} (“${truncateText(label)}”)`
     : subject;
 }
 

@@ -40,7 +40,7 @@ test("with 5,000 items, the list keeps its position after a visit to an item", a
   expect(await app.getButton(/warranty: /).count()).toBeLessThan(MAX_MOUNTED_ROWS);
 });
 
-test("collapsing a category beyond the first page keeps its header in place", async ({
+test("collapsing a category beyond the first page keeps its header in view", async ({
   app,
   page,
 }) => {
