@@ -9,6 +9,12 @@ describe("rows", () => {
     ]);
   });
 
+  test("a price split at an unquoted comma is a problem", async () => {
+    expect(await listProblems(["Item,Price,Notes", "TV,$1,299.00"])).toEqual([
+      [2, "Price", "splitPrice"],
+    ]);
+  });
+
   test("an unquoted separator is a problem, not a shifted row", async () => {
     expect(await listProblems(["Name,Room", "Desk, oak,Office"])).toEqual([
       [2, "Column 3", "extraCells"],

@@ -15,7 +15,6 @@ export function DialogFrame({ isVisible, label, onDismiss, children }) {
       isVisible={isVisible}
       dismissable={Boolean(onDismiss)}
       onDismiss={onDismiss}
-
       contentContainerStyle={[styles.dialog, { backgroundColor }]}
     >
       <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>

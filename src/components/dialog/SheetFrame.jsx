@@ -25,7 +25,6 @@ export function SheetFrame({
       label={title}
       isVisible={overlay.isVisible}
       onDismiss={overlay.closeOverlay}
-
       style={styles.container}
       contentContainerStyle={[styles.sheet, { backgroundColor }]}
     >

@@ -37,6 +37,11 @@ export function parsePriceCell(priceCell, currencyCell, conventions) {
     : { value: { priceMinor, currency } };
 }
 
+// Tests whether two adjacent cells are one price, such as "$1,299.00", split at an unquoted comma.
+export function isSplitPrice(priceCell, nextCell) {
+  return /^\D{1,4}\d{1,3}$/.test(priceCell) && /^\d{3}\.\d{2}$/.test(nextCell);
+}
+
 // Parses "4", "4.0", "x4" or "4 units".
 export function parseQuantityCell(cell) {
   const match = /^x?(\d{1,6})(?:[.,]0{1,2})? ?[a-z]*$/i.exec(cell);

@@ -3,7 +3,7 @@ import { itemInputSchema } from "@/validation/itemValidation";
 import { checkInput } from "@/validation/validate";
 import { APPEND_TO_NOTES } from "./columnSynonyms";
 import { parseDateCell } from "./dateCells";
-import { parsePriceCell, parseQuantityCell } from "./priceCells";
+import { isSplitPrice, parsePriceCell, parseQuantityCell } from "./priceCells";
 import { createRowReader, parseBooleanCell } from "./rowReader";
 import { isUnspecifiedWarranty, readWarranty, WARRANTY_TERM_FIELDS } from "./warrantyCells";
 
@@ -90,6 +90,10 @@ export function convertRow(row, plan) {
   if (lastIndex >= plan.headings.length) {
     const column = i18n.t("import.unnamedColumn", { number: lastIndex + 1 });
     return { number, name, problems: [{ column, cell: cells[lastIndex], code: "extraCells" }] };
+  }
+
+  if (isSplitPrice(reader.getCell("price"), cells[plan.fields.indexOf("price") + 1] ?? "")) {
+    reader.addProblem("price", { code: "splitPrice" });
   }
 
   const input = readItemInput(reader, row, plan);
