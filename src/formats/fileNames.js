@@ -12,3 +12,7 @@ export function createFileName(stem, extension) {
   const shortStem = Array.from(safeStem).slice(0, MAX_STEM_LENGTH).join("").trim();
   return `${shortStem || "file"}.${extension}`;
 }
+
+export function removeExtension(fileName) {
+  return fileName.replace(/\.\w+$/, "");
+}

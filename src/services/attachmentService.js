@@ -1,7 +1,7 @@
 import { i18n } from "@/constants/i18n";
 import { MAX_ATTACHMENT_MEGABYTES } from "@/constants/limits";
 import { AppError } from "@/errors/AppError";
-import { createFileName } from "@/formats/fileNames";
+import { createFileName, removeExtension } from "@/formats/fileNames";
 import { hasPdfSignature, SIGNATURE_BYTE_COUNT } from "@/formats/fileSignatures";
 import { deleteEntity, getEntity, upsertEntities } from "@/repositories/entityRepository";
 import {
@@ -15,6 +15,7 @@ import { createIdentity } from "./entityIdentity";
 import {
   assertSizeWithinLimit,
   deleteUnreferencedFiles,
+  runStorageJob,
   storeAttachmentFile,
   writeTemporaryFile,
 } from "./fileStorageService";
@@ -39,7 +40,7 @@ async function createAttachment(context, { itemId, kind, file }) {
   assertSizeWithinLimit(byteSize, MAX_ATTACHMENT_MEGABYTES, "attachmentTooLarge");
 
   const defaultStem = `${i18n.t(`attachments.kinds.${kind}`)} ${context.getToday()}`;
-  const stem = file.name?.replace(/\.\w+$/, "") || defaultStem;
+  const stem = removeExtension(file.name ?? "") || defaultStem;
   const attachment = {
     ...createIdentity(context),
     itemId,
@@ -58,13 +59,8 @@ async function createAttachment(context, { itemId, kind, file }) {
 }
 
 // Attaches `file`, a picker's `{ path, name }`, to the item.
-export async function addAttachment(context, input) {
-  try {
-    return await context.runFileJob(() => createAttachment(context, input));
-  } catch (error) {
-    await deleteUnreferencedFiles(context);
-    throw error;
-  }
+export function addAttachment(context, input) {
+  return runStorageJob(context, () => createAttachment(context, input));
 }
 
 export async function deleteAttachment(context, attachment) {
@@ -76,7 +72,7 @@ export async function deleteAttachment(context, attachment) {
 export async function exportAttachment(context, attachment) {
   const { files } = context.device;
   const bytes = await files.readFile(getStoragePath(getStorageName(attachment)));
-  const stem = attachment.fileName.replace(/\.\w+$/, "");
+  const stem = removeExtension(attachment.fileName);
   const fileName = createFileName(stem, getFileExtension(attachment));
   return { path: await writeTemporaryFile(files, fileName, bytes) };
 }

@@ -20,7 +20,7 @@ import { TABLE_NAMES } from "@/repositories/tables";
 import { getStoragePath } from "@/rules/attachments";
 import { createPhaseOptions, createProgressTracker } from "@/utils/jobs";
 import { getLatestAllowedDate } from "@/validation/backupValidation";
-import { assertSizeWithinLimit, getTemporaryPath } from "./fileStorageService";
+import { assertSizeWithinLimit, getTemporaryPath, hasIntactFile } from "./fileStorageService";
 
 // Restore rejects dates after `exportedAt`, so it must not precede them when the clock was set back.
 async function selectExportTimestamp(context, db) {
@@ -76,8 +76,7 @@ export function exportJsonBackup(context, jobOptions) {
 
 // Restore would reject an archive that holds a damaged file, so the export fails instead.
 async function assertFileIntact(files, { storageName, checksum, fileName, itemName }) {
-  const path = getStoragePath(storageName);
-  if ((await files.hasFile(path)) && (await files.getChecksum(path)) === checksum) return;
+  if (await hasIntactFile(files, getStoragePath(storageName), checksum)) return;
   throw new AppError("attachmentDamaged", { fileName, itemName });
 }
 

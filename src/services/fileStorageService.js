@@ -23,12 +23,15 @@ export async function writeTemporaryFile(files, fileName, bytes) {
   return path;
 }
 
+// Resolves to whether the file at `path` exists and has `checksum`.
+export async function hasIntactFile(files, path, checksum) {
+  return (await files.hasFile(path)) && (await files.getChecksum(path)) === checksum;
+}
+
 // Moves the file at `sourcePath` into attachment storage. Must be called inside a file job.
 export async function storeAttachmentFile(files, sourcePath, attachment) {
   const storagePath = getStoragePath(getStorageName(attachment));
-  const isAlreadyStored =
-    (await files.hasFile(storagePath)) &&
-    (await files.getChecksum(storagePath)) === attachment.checksum;
+  const isAlreadyStored = await hasIntactFile(files, storagePath, attachment.checksum);
   if (isAlreadyStored) await files.deleteFile(sourcePath);
   else await files.renameFile(sourcePath, storagePath);
 }
@@ -51,6 +54,16 @@ export function deleteUnreferencedFiles(context, storageNames) {
     );
     for (const name of unreferencedNames) await files.deleteFile(getStoragePath(name));
   });
+}
+
+// Runs a file job that stores files and commits their rows. If it fails, those files are deleted.
+export async function runStorageJob(context, job) {
+  try {
+    return await context.runFileJob(job);
+  } catch (error) {
+    await deleteUnreferencedFiles(context);
+    throw error;
+  }
 }
 
 // Deletes temporary and unreferenced files. Resolves to whether all of them are gone.

@@ -14,11 +14,7 @@ import { getStorageName } from "@/rules/attachments";
 import { createPhaseOptions, createProgressTracker } from "@/utils/jobs";
 import { validateBackup } from "@/validation/backupValidation";
 import { extractAttachments, extractBackupJson } from "./archiveExtractionService";
-import {
-  assertSizeWithinLimit,
-  deleteUnreferencedFiles,
-  deleteUnusedFiles,
-} from "./fileStorageService";
+import { assertSizeWithinLimit, deleteUnusedFiles, runStorageJob } from "./fileStorageService";
 
 async function readJsonFile(files, path) {
   assertSizeWithinLimit(await files.getFileSize(path), MAX_BACKUP_MEGABYTES, "backupTooLarge");
@@ -92,23 +88,18 @@ async function replaceEntities(db, backup, jobOptions) {
 // existing ones first, so the transaction is the single point at which the data changes.
 export async function restoreBackup(context, backup, jobOptions) {
   const fileShare = backup.archivePath && backup.attachments.length > 0 ? 0.7 : 0;
-  try {
-    await context.runFileJob(async () => {
-      if (backup.archivePath) {
-        await extractAttachments(
-          context.device.files,
-          backup,
-          createPhaseOptions(jobOptions, 0, fileShare),
-        );
-      }
-      await context.commitChanges((db) =>
-        replaceEntities(db, backup, createPhaseOptions(jobOptions, fileShare, 1)),
+  await runStorageJob(context, async () => {
+    if (backup.archivePath) {
+      await extractAttachments(
+        context.device.files,
+        backup,
+        createPhaseOptions(jobOptions, 0, fileShare),
       );
-    });
-  } catch (error) {
-    await deleteUnreferencedFiles(context);
-    throw error;
-  }
+    }
+    await context.commitChanges((db) =>
+      replaceEntities(db, backup, createPhaseOptions(jobOptions, fileShare, 1)),
+    );
+  });
   await context.alerts.dismissDeliveredAlerts(null);
   await deleteUnusedFiles(context);
 }

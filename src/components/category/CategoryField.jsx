@@ -5,7 +5,7 @@ import { useCategoryGroupsQuery } from "@/hooks/queries/category/useCategoryQuer
 import { useOverlay } from "@/hooks/useOverlay";
 import { foldCase } from "@/rules/textFolding";
 import { ChipButton, ChipRow } from "../button/ChipButton";
-import { GlyphButton } from "../button/GlyphButton";
+import { ClearButton } from "../button/ClearButton";
 import { OptionSheet } from "../dialog/OptionSheet";
 import { SelectField } from "../input/SelectField";
 import { TextField } from "../input/TextField";
@@ -40,10 +40,7 @@ export function CategoryField() {
             name="categoryName"
             label={i18n.t("categories.new")}
             trailingButton={
-              <GlyphButton
-                icon="close-circle"
-                color="textMuted"
-                size={18}
+              <ClearButton
                 label={i18n.t("categories.useExisting")}
                 onPress={() => categoryName.setValue(null)}
               />

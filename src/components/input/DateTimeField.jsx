@@ -7,7 +7,7 @@ import { useCalendar } from "@/contexts/CalendarContext";
 import { useDevice } from "@/contexts/DeviceContext";
 import { usePageScrollRef } from "@/contexts/PageScrollContext";
 import { useFormField } from "@/hooks/forms/useFormField";
-import { GlyphButton } from "../button/GlyphButton";
+import { ClearButton } from "../button/ClearButton";
 import { FieldFrame } from "./FieldFrame";
 import { SelectField } from "./SelectField";
 
@@ -68,10 +68,7 @@ export function DateTimeField({
         />
       </View>
       {isOptional && (
-        <GlyphButton
-          icon="close-circle"
-          color="textMuted"
-          size={18}
+        <ClearButton
           label={i18n.t("form.clearField", { label })}
           onPress={() => handleChange(null)}
         />

@@ -5,6 +5,7 @@ import { i18n } from "@/constants/i18n";
 import { useDevice } from "@/contexts/DeviceContext";
 import { useFormField } from "@/hooks/forms/useFormField";
 import { useAlertStatus } from "@/hooks/queries/alert/useAlertQuery";
+import { useScreenLinks } from "@/hooks/useScreenLinks";
 import { getTaskTrigger } from "@/rules/alertPlan";
 import { DateTimeField } from "../input/DateTimeField";
 import { SwitchRow } from "../list/SwitchRow";
@@ -14,6 +15,7 @@ import { AlertStatusNotice } from "./AlertStatusNotice";
 // The task form's reminder switch and time. Switching on without permission opens the explainer.
 export function ReminderFields() {
   const navigation = useNavigation();
+  const { openPermissionExplainer } = useScreenLinks();
   const { clock, reminders } = useDevice();
   const permission = useAlertStatus()?.permission;
   const { value: isEnabled, setValue: setIsEnabled } = useFormField("reminderEnabled");
@@ -36,7 +38,7 @@ export function ReminderFields() {
     setIsEnabled(isOn);
     if (!isOn || permission === "granted") return;
     isExplainerOpenRef.current = true;
-    navigation.navigate("PermissionExplainer");
+    openPermissionExplainer();
   }
 
   const isInPast = trigger !== null && trigger.fireAt <= clock.getLocalTime();

@@ -4,7 +4,7 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING } from "@/constants/sizes";
 import { FONTS } from "@/constants/typography";
 import { usePalette } from "@/contexts/AppearanceContext";
 import { updateSearch, useSearchStore } from "@/hooks/store/useSearchStore";
-import { GlyphButton } from "../button/GlyphButton";
+import { ClearButton } from "../button/ClearButton";
 import { ScanButton } from "../scanner/ScanButton";
 import { AppIcon } from "../themed/AppIcon";
 
@@ -34,13 +34,7 @@ export function SearchField() {
         style={[styles.input, { color: palette.text }]}
       />
       {query ? (
-        <GlyphButton
-          icon="close-circle"
-          color="textMuted"
-          size={18}
-          label={i18n.t("search.clearText")}
-          onPress={() => setQuery("")}
-        />
+        <ClearButton label={i18n.t("search.clearText")} onPress={() => setQuery("")} />
       ) : (
         <ScanButton onCodeAccepted={setQuery} />
       )}
