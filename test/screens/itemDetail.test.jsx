@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { AppError } from "@/errors/AppError";
+import { updateRecord } from "@/services/recordService";
 import { IMAGE_MARKER } from "../fakes/fakeDevice";
 import { createScreenContext, renderApp } from "../support/renderApp";
 import { fillField, openTab, pressButton, pressControl } from "../support/screenActions";
@@ -100,6 +101,16 @@ describe("a history entry", () => {
     await fillField("Completion date", "2026-11-08");
     await pressButton("Save");
     expect(screen.getByRole("button", { name: "Clean filter, Nov 8, 2026" })).toBeOnTheScreen();
+  });
+
+  test("keeps a change that was stored while its form was open", async () => {
+    const [{ id }] = (await readTables(context)).records;
+    await updateRecord(context, { id, notes: "Stored meanwhile" });
+    await fillField("Cost", "12");
+    await pressButton("Save");
+    expect((await readTables(context)).records).toMatchObject([
+      { notes: "Stored meanwhile", costMinor: 1200, currency: "USD" },
+    ]);
   });
 
   test("can be deleted", async () => {

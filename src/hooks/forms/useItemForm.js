@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useSaveItemMutation } from "../queries/item/useItemMutation";
-import { pickChangedFields } from "./changedFields";
 import { useFormController } from "./useFormController";
 import { useMoneyValues } from "./useMoneyValues";
 
@@ -43,9 +42,7 @@ export function useItemForm(item, isDuplicate) {
     // After "Save and add another" the form no longer refers to `item`.
     if (!item || lastSavedItem) return saveMutation.mutateAsync(input);
     if (isDuplicate) return saveMutation.mutateAsync({ ...input, sourceItemId: item.id });
-    const changes = pickChangedFields(input, money.toServiceInput(defaultValues));
-    // An item without a price has no stored currency, so a new price always brings its own.
-    if ("priceMinor" in changes) changes.currency = input.currency;
+    const changes = money.toServiceChanges(values, defaultValues);
     return saveMutation.mutateAsync({ ...changes, id: item.id });
   }
 

@@ -1,5 +1,6 @@
 import { useDevice } from "@/contexts/DeviceContext";
 import { useFormatters } from "@/contexts/ServicesContext";
+import { pickChangedFields } from "./changedFields";
 
 const EXAMPLE_AMOUNT_MINOR = 24990;
 
@@ -7,15 +8,22 @@ const EXAMPLE_AMOUNT_MINOR = 24990;
 export function useMoneyValues(amountField) {
   const { locale } = useDevice();
   const { formatAmountInput, parseAmountInput } = useFormatters();
+  const toServiceInput = ({ amountText, ...values }) => ({
+    ...values,
+    [amountField]: parseAmountInput(amountText, values.currency),
+  });
   return {
     toFormValues: (entity) => ({
       amountText: formatAmountInput(entity?.[amountField] ?? null, entity?.currency),
       currency: entity?.currency ?? locale.currency,
     }),
-    toServiceInput: ({ amountText, ...values }) => ({
-      ...values,
-      [amountField]: parseAmountInput(amountText, values.currency),
-    }),
+    toServiceInput,
+    // Like toServiceInput, with only the fields that differ from `defaultValues`.
+    toServiceChanges(values, defaultValues) {
+      const changes = pickChangedFields(toServiceInput(values), toServiceInput(defaultValues));
+      // An entity without an amount has no stored currency, so a new amount always brings its own.
+      return amountField in changes ? { ...changes, currency: values.currency } : changes;
+    },
     mapFieldError(error, { currency }) {
       if (error.field !== amountField) return error;
       const example = formatAmountInput(EXAMPLE_AMOUNT_MINOR, currency);

@@ -19,15 +19,20 @@ function RecordForm({ title, itemId, record }) {
   const money = useMoneyValues("costMinor");
   const saveMutation = useSaveRecordMutation();
   const deleteMutation = useDeleteRecordMutation();
+  const defaultValues = {
+    title: record?.title ?? "",
+    completedOn: record?.completedOn ?? today,
+    notes: record?.notes ?? "",
+    ...money.toFormValues(record),
+  };
   const controller = useFormController({
-    defaultValues: {
-      title: record?.title ?? "",
-      completedOn: record?.completedOn ?? today,
-      notes: record?.notes ?? "",
-      ...money.toFormValues(record),
-    },
+    defaultValues,
     saveValues: (values) =>
-      saveMutation.mutateAsync({ ...money.toServiceInput(values), id: record?.id, itemId }),
+      saveMutation.mutateAsync(
+        record
+          ? { ...money.toServiceChanges(values, defaultValues), id: record.id }
+          : { ...money.toServiceInput(values), itemId },
+      ),
     mapFieldError: money.mapFieldError,
   });
   const isRepair = !record || record.title !== null;
